@@ -1,0 +1,1 @@
+"""Rule-based question coach and interpretation generator."""
