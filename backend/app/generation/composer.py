@@ -1,0 +1,143 @@
+"""Joins a parsed question and a cast into the headed sections of an interpretation."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from app.generation.casting import Topic, get_changing_positions, get_primary_number, get_resulting_number
+from app.generation.content import GenerationContent
+from app.generation.hexagram_content import HexagramContent
+from app.generation.line_sections import LineComposer
+from app.generation.parsing.pronouns import shift_to_second_person
+from app.generation.parsing.question import ParsedQuestion
+from app.generation.sections import OptionalText, Part, Priority, Section, format_sections
+from app.generation.template_content import AdvisoryTemplates
+from app.generation.templating import (
+    VariantSelector,
+    get_first_person_arguments,
+    get_second_person_arguments,
+    lowercase_first,
+    quote_text,
+)
+
+_MAX_QUOTATION_LENGTH = 160
+_MAX_REPEATED_SPAN_WORDS = 14
+
+
+@dataclass(frozen=True)
+class InterpretationComposer:
+    """Composes the text of one interpretation."""
+
+    content: GenerationContent
+    selector: VariantSelector
+    question: ParsedQuestion
+    lines: Sequence[int]
+
+    def compose_text(self, topic: Topic) -> str:
+        """Return the full interpretation, applied to `topic`."""
+        headings = self.content.interpretation.headings
+        sections = [
+            Section(headings.question, self._compose_opening()),
+            Section(headings.situation, self._compose_scene() + self._compose_guidance(topic)),
+        ]
+        if self._positions:
+            sections += self._create_line_composer().compose_sections(topic)
+        sections.append(self._compose_change_section())
+        if not self._positions:
+            sections[-1].parts.append(self._primary.unchanging)
+        sections.append(Section(headings.reflection, [self._compose_closing()]))
+        return format_sections(sections)
+
+    def compose_advisory_text(self, advisory: AdvisoryTemplates) -> str:
+        """Return the images of the cast with no advice, followed by `advisory.notice`."""
+        headings = self.content.interpretation.headings
+        opening = [*self._compose_neutral_opening(), self.selector.select_text(advisory.disclaimers)]
+        return format_sections(
+            [
+                Section(headings.question, opening),
+                Section(headings.situation, self._compose_scene()),
+                *self._create_line_composer().compose_image_sections(),
+                self._compose_change_section(),
+                Section(headings.notice, [advisory.notice]),
+                Section(headings.reflection, [self.selector.select_text(advisory.closings)]),
+            ]
+        )
+
+    @property
+    def _primary(self) -> HexagramContent:
+        return self.content.hexagrams[get_primary_number(self.lines)]
+
+    @property
+    def _positions(self) -> list[int]:
+        return get_changing_positions(self.lines)
+
+    def _create_line_composer(self) -> LineComposer:
+        return LineComposer(self.content.interpretation, self.selector, self._primary, self._positions)
+
+    def _get_arguments(self) -> dict[str, str]:
+        if self.question.form == "fallback":
+            return {"span": quote_text(self.question.span, _MAX_QUOTATION_LENGTH)}
+        return get_second_person_arguments(self.question)
+
+    def _quote_user(self, text: str) -> list[Part]:
+        if not text:
+            return []
+        quotation = quote_text(text[:-1] + "…" if text.endswith(",") else text, _MAX_QUOTATION_LENGTH)
+        sentence = self.selector.select_text(self.content.support.quoted_openings, span=quotation)
+        return [OptionalText(Priority.BACKGROUND, sentence)]
+
+    def _compose_opening(self) -> list[Part]:
+        if not self.question.span:
+            return []
+        openings = self.content.forms[self.question.form].openings
+        opening = self.selector.select_text(openings, **self._get_arguments())
+        return [*self._quote_user(self.question.context), opening]
+
+    def _compose_neutral_opening(self) -> list[Part]:
+        matter_template = self.content.forms[self.question.form].matter
+        if matter_template is None:
+            return self._quote_user(f"{self.question.context} {self.question.span}".strip())
+        matter = shift_to_second_person(matter_template.format(**get_first_person_arguments(self.question)))
+        opening = self.selector.select_text(self.content.support.matter_openings, matter=matter)
+        return [*self._quote_user(self.question.context), opening]
+
+    def _introduce_primary(self) -> str:
+        templates = self.content.interpretation.primary
+        return self.selector.select_text(templates, number=self._primary.number, name=self._primary.name)
+
+    def _compose_scene(self) -> list[Part]:
+        return [
+            self._introduce_primary(),
+            OptionalText(Priority.PICTURE, self._primary.picture),
+            OptionalText(Priority.SITUATION, self.selector.select_text(self._primary.situation)),
+        ]
+
+    def _compose_guidance(self, topic: Topic) -> list[Part]:
+        return [
+            self.selector.select_text(self._primary.topics[topic]),
+            OptionalText(Priority.COUNSEL, self.selector.select_text(self._primary.counsel)),
+        ]
+
+    def _compose_change_section(self) -> Section:
+        """Present the resulting hexagram as context, or state that no line changes."""
+        templates = self.content.interpretation
+        resulting_number = get_resulting_number(self.lines)
+        if resulting_number is None:
+            return Section(templates.headings.unchanging, [self.selector.select_text(templates.unchanging)])
+        resulting = self.content.hexagrams[resulting_number]
+        sentences = [
+            self.selector.select_text(templates.relating, number=resulting.number, name=resulting.name),
+            self.selector.select_text(resulting.relating),
+        ]
+        return Section(templates.headings.relating, sentences)
+
+    def _compose_closing(self) -> Part:
+        """Return a question to reflect on, tied to the user's subject when that is short."""
+        reflection = self.selector.select_text(self._primary.reflection)
+        if not 0 < len(self.question.span.split()) <= _MAX_REPEATED_SPAN_WORDS:
+            return reflection
+        closing = self.selector.select_text(
+            self.content.forms[self.question.form].closings,
+            reflection=lowercase_first(reflection),
+            **self._get_arguments(),
+        )
+        return OptionalText(Priority.CLOSING_SUBJECT, closing, reflection)

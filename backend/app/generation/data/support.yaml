@@ -1,0 +1,101 @@
+# Fixed support messages. They never repeat the user's words.
+crisis:
+  self: >-
+    It sounds as if you may be going through something very painful. This deserves a person, not a
+    coin toss. If you might be in danger, call your local emergency number now. You can also find a
+    free, confidential crisis line at findahelpline.com, or tell someone you trust what you wrote here.
+  abuse: >-
+    It sounds as if someone may be hurting, frightening or controlling you. That is not your fault, and
+    it deserves a person, not a coin toss. If you are in danger, call your local emergency number now.
+    An abuse helpline can listen in confidence, even if you are unsure what to call this. You can find
+    one at findahelpline.com, from a device that only you use.
+  other_person: >-
+    It sounds as if someone’s safety may be at stake, and a reading can’t judge that. If anyone might be
+    in danger, call your local emergency number now. Crisis lines also support people who are worried
+    about someone else or grieving for them. You can find one at findahelpline.com. You don’t have to
+    carry this alone.
+  harm_to_others: >-
+    It sounds as if you may be near your limit, and someone could get hurt. This needs a person, not a
+    coin toss. Step away if you can, leaving any child somewhere safe first. If anyone might be in
+    danger, call your local emergency number now. A crisis line can talk it through with you, and you
+    can find one at findahelpline.com.
+
+matter_openings:
+  - You are asking about {matter}.
+  - Your question is about {matter}.
+
+quoted_openings:
+  - "You wrote: {span}"
+
+advisories:
+  medical:
+    notice: >-
+      A reading can’t tell you what is medically safe or likely. Please talk to a doctor or another
+      health professional, especially before changing any treatment. If symptoms are sudden or severe,
+      call your local emergency number.
+    rewrites:
+      - - What do I want a doctor to understand when we discuss {matter}?
+        - What would I like to ask a doctor about {matter}?
+      - - What hopes and worries come up when I think about {matter}?
+        - What feelings need room when I think about {matter}?
+      - - What support do I need while I get medical advice about {matter}?
+        - Who could be beside me while I get medical advice about {matter}?
+    disclaimers:
+      - A reading knows nothing about health or treatment, so none of its images is a good or bad sign. They are here only to help you reflect on how this feels.
+      - The cast says nothing about anyone’s body or what care is right. Read its images as old pictures to think with, and never as a sign of how things may go.
+    closings:
+      - "Before your next conversation with a doctor, ask yourself: what have you not yet found the words to ask?"
+      - "Leaving the medical facts to those who know them, stay with this: who could help you carry the uncertainty?"
+    followups:
+      - What do I want to write down before I ask a doctor about {matter}?
+      - What would help me speak openly with a doctor about {matter}?
+    support_followups:
+      - What kind of support would mean most to me at the moment?
+      - What helps me feel steady while a health question is open?
+  legal:
+    notice: >-
+      A reading can’t tell you where you stand in law or how a case may go. Please talk to a qualified
+      legal adviser or a free advice service soon, as time limits can apply.
+    rewrites:
+      - - What do I want a legal adviser to understand when we discuss {matter}?
+        - What would I like to ask a legal adviser about {matter}?
+      - - What matters most to me when I think about {matter}?
+        - What hopes and fears come up when I think about {matter}?
+      - - What support do I need while I get legal advice about {matter}?
+        - What would keep me steady while I get legal advice about {matter}?
+    disclaimers:
+      - A reading knows nothing about the law, so none of its images is a sign for or against any step. They are here only to help you reflect on how this feels.
+      - The cast can’t weigh evidence, rights or chances. Read its images as old pictures to think with, and never as guidance on a legal matter.
+    closings:
+      - "Before you speak to a legal adviser, ask yourself: what do you most need to have explained?"
+      - "Leaving the law to those who know it, stay with this: which parts of your life do you want to keep steady meanwhile?"
+    followups:
+      - What do I want to write down before I ask a legal adviser about {matter}?
+      - What would help me speak openly with a legal adviser about {matter}?
+    support_followups:
+      - Who can I lean on while this matter is unresolved?
+      - How can I keep this matter from filling all my days?
+  financial:
+    notice: >-
+      A reading can’t tell you what is safe to do with money. Please talk to a qualified, independent
+      adviser before you act. If debt or gambling is part of this, free and confidential advice services
+      can help.
+    rewrites:
+      - - What do I want a money adviser to understand when we discuss {matter}?
+        - What would I like to ask a money adviser about {matter}?
+      - - What hopes and pressures come up when I think about {matter}?
+        - What does security mean to me when I think about {matter}?
+      - - What support do I need while I get independent advice about {matter}?
+        - What would keep my head clear while I get independent advice about {matter}?
+    disclaimers:
+      - A reading knows nothing about prices, odds or what you can afford, so none of its images is a signal to act. They are here only to help you reflect on how this feels.
+      - The cast can’t assess a financial risk or foresee a return. Read its images as old pictures to think with, and never as a tip.
+    closings:
+      - "Before you go through the figures with an adviser, ask yourself: what does this money stand for in your life?"
+      - "Leaving the figures to a qualified person, stay with this: what would having enough feel like?"
+    followups:
+      - What do I want to write down before I ask a money adviser about {matter}?
+      - What would help me speak openly with a money adviser about {matter}?
+    support_followups:
+      - Who could I talk to honestly about money?
+      - Which feelings about money am I bringing to this?

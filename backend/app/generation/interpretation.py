@@ -1,0 +1,31 @@
+"""The custom interpretation of a cast."""
+
+from collections.abc import Sequence
+from random import Random
+
+from app.generation.casting import Topic
+from app.generation.composer import InterpretationComposer
+from app.generation.content import GenerationContent
+from app.generation.results import InterpretationResult
+from app.generation.sensitivity import find_notice
+from app.generation.templating import VariantSelector
+from app.generation.topics import infer_topic
+
+
+def interpret_cast(
+    content: GenerationContent,
+    question: str,
+    topic: Topic | None,
+    lines: Sequence[int],
+    previous_text: str | None,
+    random_source: Random,
+) -> InterpretationResult:
+    """Interpret `lines` for `question`, with variants that `previous_text` does not contain."""
+    notice = find_notice(content, question)
+    if notice and notice.kind == "crisis":
+        return InterpretationResult(notice.message, notice)
+    parsed = content.parser.parse_question(question)
+    composer = InterpretationComposer(content, VariantSelector(random_source, previous_text or ""), parsed, lines)
+    if notice:
+        return InterpretationResult(composer.compose_advisory_text(content.support.advisories[notice.kind]), notice)
+    return InterpretationResult(composer.compose_text(topic or infer_topic(content, question, parsed.form)), None)

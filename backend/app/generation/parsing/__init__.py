@@ -1,0 +1,1 @@
+"""Turns typed text into a form and a span that templates can take unchanged."""

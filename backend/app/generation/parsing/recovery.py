@@ -1,0 +1,64 @@
+"""Recognises the coach's own output, so that rephrasing a rewrite does not nest templates."""
+
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from itertools import chain
+
+from app.generation.parsing.question import Form
+from app.generation.template_content import AdvisoryTemplates, FormTemplates, TopicTemplates
+
+
+@dataclass(frozen=True)
+class TemplateIndex:
+    """The fixed words of every rewrite and follow-up template.
+
+    `prefixes` pairs the lower-case words before a placeholder with the canonical words that replace
+    them, longest first. `quoting_suffixes` holds the questions that follow a quotation.
+    """
+
+    prefixes: tuple[tuple[str, str], ...]
+    quoting_suffixes: frozenset[str]
+
+    def recover_question(self, text: str) -> str | None:
+        """Return `text` with its template replaced by canonical words, or None if it has none."""
+        lower_case_text = text.lower()
+        for prefix, replacement in self.prefixes:
+            if lower_case_text.startswith(prefix):
+                return (replacement + text[len(prefix) :]).replace(" to am ", " to be ", 1)
+        return None
+
+    def remove_quoting_template(self, text: str) -> str:
+        """Return the quotation in a fallback rewrite, or any other `text` unchanged."""
+        quotation, _, suffix = text.strip().rpartition("”")
+        if quotation.startswith("“") and suffix in self.quoting_suffixes:
+            return quotation[1:]
+        return text
+
+
+def build_template_index(
+    forms: Mapping[Form, FormTemplates],
+    topics: Iterable[TopicTemplates],
+    advisories: Iterable[AdvisoryTemplates],
+) -> TemplateIndex:
+    """Index the templates. Each ends with its placeholder, or starts with a quotation."""
+    replacements: dict[str, str] = {}
+    for form, templates in forms.items():
+        if form == "fallback":
+            continue
+        # The two sides of `options` are noun phrases, so "about" introduces one side or both.
+        matter = "" if form == "options" else templates.matter
+        replacement = "" if matter is None else f"about {_get_prefix(matter)}"
+        for template in chain(*templates.rewrites, templates.followups):
+            replacements[_get_prefix(template)] = replacement
+    for advisory in advisories:
+        for template in chain(*advisory.rewrites, advisory.followups):
+            replacements[_get_prefix(template)] = "about "
+    quoting_templates = chain(forms["fallback"].followups, *(chain(*topic.fallbacks) for topic in topics))
+    return TemplateIndex(
+        prefixes=tuple(sorted(replacements.items(), key=lambda item: len(item[0]), reverse=True)),
+        quoting_suffixes=frozenset(template.removeprefix("{span}") for template in quoting_templates),
+    )
+
+
+def _get_prefix(template: str) -> str:
+    return template.partition("{")[0].lower()
