@@ -1,0 +1,1 @@
+"""Sixfold's API: sign-in, sync, the question coach and interpretations."""

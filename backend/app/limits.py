@@ -1,0 +1,30 @@
+"""Limits that are part of the API contract. Text lengths count code points."""
+
+from datetime import timedelta
+
+KIB = 1024
+MIB = 1024 * KIB
+
+MAX_QUESTION_LENGTH = 500
+MIN_REPHRASE_LENGTH = 3
+MAX_NOTE_LENGTH = 1_000_000
+MAX_INTERPRETATION_LENGTH = 20_000
+MIN_YEAR = 1900
+MAX_YEAR = 2999
+
+MAX_BATCH_RECORDS = 200
+MAX_PULL_PAGE_BYTES = 1 * MIB
+
+MAX_JSON_BODY_BYTES = 64 * KIB
+MAX_PUSH_BODY_BYTES = 16 * MIB
+MAX_BACKUP_BYTES = 128 * MIB
+# The extra bytes are for the multipart boundaries and headers.
+MAX_IMPORT_BODY_BYTES = MAX_BACKUP_BYTES + 64 * KIB
+MAX_WEBSOCKET_MESSAGE_BYTES = 4 * KIB
+
+CODE_LIFETIME = timedelta(minutes=10)
+MAX_FAILURES_PER_CODE = 5
+MAX_FAILURES_PER_DAY = 10
+TOKEN_LIFETIME = timedelta(days=90)
+
+DAILY_GENERATION_QUOTA = 30

@@ -1,0 +1,43 @@
+"""The objects that live as long as a server process."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
+from app.database import create_database_engine
+from app.generation import GenerationContent, load_content
+from app.jobs import run_scheduler
+from app.security.signer import Signer
+from app.services.change_notifications import ChangeListener, run_change_listener
+from app.services.mailer import Mailer
+from app.settings import Settings
+
+
+@dataclass(frozen=True)
+class Resources:
+    settings: Settings
+    mailer: Mailer
+    signer: Signer
+    session_factory: async_sessionmaker[AsyncSession]
+    change_listener: ChangeListener
+    generation_content: GenerationContent
+
+
+@asynccontextmanager
+async def open_resources(settings: Settings, mailer: Mailer) -> AsyncIterator[Resources]:
+    """Create the resources and run their background tasks. PostgreSQL need not be reachable yet."""
+    signer = Signer(settings.signing_secret.get_secret_value())
+    generation_content = load_content()
+    database_url = settings.database_url.get_secret_value()
+    engine = create_database_engine(database_url, settings.database_pool_size)
+    session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    try:
+        async with run_change_listener(database_url) as change_listener:
+            with run_scheduler(session_factory):
+                yield Resources(
+                    settings, mailer, signer, session_factory, change_listener, generation_content
+                )
+    finally:
+        await engine.dispose()

@@ -1,0 +1,1 @@
+"""Routes, which translate HTTP and delegate to a service."""

@@ -1,0 +1,1 @@
+"""Token signing and sign-in code hashing, without I/O."""
