@@ -1,0 +1,45 @@
+import pytest
+
+from app.jobs import delete_expired_rows, run_scheduler
+from tests.support.api import request_code
+
+EXPIRING_TABLES = ["sign_in_codes", "access_tokens", "rate_limit_counters", "daily_quotas"]
+
+
+@pytest.fixture
+async def session_factory(app):
+    return app.state.resources.session_factory
+
+
+@pytest.fixture
+async def populated_database(client, database):
+    await request_code(client)
+    await client.post("/coach", json={"kind": "suggest"})
+    return database
+
+
+async def count_rows(database):
+    return [await database.fetchval(f"SELECT count(*) FROM {table_name}") for table_name in EXPIRING_TABLES]
+
+
+async def test_current_rows_are_kept(session_factory, populated_database):
+    await delete_expired_rows(session_factory)
+
+    assert await count_rows(populated_database) == [1, 1, 2, 1]
+
+
+async def test_expired_rows_are_deleted(session_factory, populated_database):
+    for table_name in ("sign_in_codes", "access_tokens", "rate_limit_counters"):
+        await populated_database.execute(f"UPDATE {table_name} SET expires_at = now() - interval '1 minute'")
+    await populated_database.execute("UPDATE daily_quotas SET day = day - 1")
+
+    await delete_expired_rows(session_factory)
+
+    assert await count_rows(populated_database) == [0, 0, 0, 0]
+
+
+async def test_cleanup_is_scheduled_every_ten_minutes(session_factory):
+    with run_scheduler(session_factory) as scheduler:
+        [job] = scheduler.get_jobs()
+
+    assert (job.func, job.trigger.interval.total_seconds()) == (delete_expired_rows, 600)
