@@ -1,0 +1,17 @@
+import type { LineValue } from './lines';
+
+export const HEADS = 3;
+export const TAILS = 2;
+
+export type CoinValue = typeof HEADS | typeof TAILS;
+
+export interface CoinToss {
+  coins: CoinValue[];
+  lineValue: LineValue;
+}
+
+/** Maps the three low bits of a uniformly random byte to three coins. */
+export function tossCoins(randomByte: number): CoinToss {
+  const coins = [0b001, 0b010, 0b100].map((bitMask) => ((randomByte & bitMask) === 0 ? TAILS : HEADS));
+  return { coins, lineValue: (coins[0] + coins[1] + coins[2]) as LineValue };
+}

@@ -1,0 +1,19 @@
+import { countCodePoints, formatCount } from './text';
+
+// Lengths are in code points.
+export const MAX_QUESTION_LENGTH = 500;
+export const MAX_EDITOR_TEXT_LENGTH = 100_000;
+
+/** The earliest date that can be chosen. It lies in the year 1900 in UTC from every time zone. */
+export const MIN_READING_DATE = new Date(1900, 0, 2);
+
+/** Returns the message for a `question` that exceeds its limit, or null. */
+export function getQuestionLengthError(question: string): string | null {
+  const excessLength = countCodePoints(question.trim()) - MAX_QUESTION_LENGTH;
+  if (excessLength <= 0) return null;
+  return `A question can have up to ${MAX_QUESTION_LENGTH} characters. Shorten it by ${formatCount(excessLength, 'character')}.`;
+}
+
+export function isValidQuestion(question: string): boolean {
+  return question.trim() !== '' && getQuestionLengthError(question) === null;
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+const reminderSchema = z.object({
+  mode: z.enum(['off', 'daily', 'weekly']),
+  /** 0 is Sunday. */
+  weekday: z.int().min(0).max(6),
+  time: z.iso.time({ precision: -1 }),
+  notificationIds: z.array(z.string()),
+});
+
+/** A missing or invalid field takes its default without affecting the others. */
+export const preferencesSchema = z.object({
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  castMethod: z.enum(['app_coins', 'app_yarrow']).catch('app_coins'),
+  isLockEnabled: z.boolean().catch(false),
+  reminder: reminderSchema.catch({ mode: 'off', weekday: 0, time: '08:00', notificationIds: [] }),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
