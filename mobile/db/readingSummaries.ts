@@ -1,0 +1,27 @@
+import { count, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Session } from './database';
+import { readings } from './schema';
+
+/** True where `column` holds anything but white space. */
+export function hasText(column: SQLiteColumn): SQL<boolean> {
+  return sql`(trim(${column}, char(9, 10, 13, 32)) <> '')`.mapWith(Boolean);
+}
+
+/** Selects a `ReadingSummary` from the `readings` table. */
+export const summarySelection = {
+  id: readings.id,
+  question: readings.question,
+  createdAt: readings.createdAt,
+  utcOffsetMinutes: readings.utcOffsetMinutes,
+  lines: readings.lines,
+  status: readings.status,
+  hasNotes: hasText(readings.notes),
+  hasOutcome: hasText(readings.outcome),
+};
+
+/** Counts all readings, drafts included. */
+export async function countReadings(session: Session): Promise<number> {
+  const [{ readingCount }] = await session.select({ readingCount: count() }).from(readings);
+  return readingCount;
+}

@@ -1,0 +1,89 @@
+// Reads and writes whole records. An id is in `readings` or among the last account's tombstones, never both.
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { isLiveReading, isTombstone, type Reading, type ReadingRecord, type Tombstone } from '@/domain/reading';
+import { normalizeSearchText } from '@/domain/text';
+import { isInList, replaceRows } from './bulkSql';
+import type { Session } from './database';
+import { account, readings, tombstones, type SyncState } from './schema';
+
+const { syncState, rejectionReason, searchText, ...contentColumns } = getTableColumns(readings);
+
+/** Selects a `Reading` from the `readings` table. */
+export const readingSelection = { ...contentColumns, deletedAt: sql<null>`null` };
+
+/** Selects a `Tombstone` from the `tombstones` table. */
+export const tombstoneSelection = {
+  id: tombstones.id,
+  updatedAt: tombstones.updatedAt,
+  deletedAt: tombstones.deletedAt,
+  versions: tombstones.versions,
+};
+
+function getIds(records: ReadingRecord[]): string[] {
+  return records.map((record) => record.id);
+}
+
+/** Returns the id of the account that was last signed in, or null if the device never had one. */
+export async function findLastUserId(session: Session): Promise<string | null> {
+  const row = await session.select({ userId: account.userId }).from(account).get();
+  return row?.userId ?? null;
+}
+
+export async function findReading(session: Session, readingId: string): Promise<Reading | null> {
+  return (await session.select(readingSelection).from(readings).where(eq(readings.id, readingId)).get()) ?? null;
+}
+
+/** Returns the stored reading or tombstone of each id that has one. */
+export async function findRecords(session: Session, ids: string[]): Promise<Map<string, ReadingRecord>> {
+  const liveReadings = await session.select(readingSelection).from(readings).where(isInList(readings.id, ids));
+  const storedTombstones =
+    liveReadings.length === ids.length
+      ? []
+      : await session
+          .select(tombstoneSelection)
+          .from(tombstones)
+          .where(and(eq(tombstones.userId, sql`(select user_id from ${account})`), isInList(tombstones.id, ids)));
+  return new Map([...storedTombstones, ...liveReadings].map((record) => [record.id, record]));
+}
+
+async function writeReadings(
+  session: Session,
+  records: Reading[],
+  userId: string | null,
+  state: SyncState,
+): Promise<void> {
+  const rows = records.map((reading) => ({
+    ...reading,
+    syncState: userId === null ? 'local' : state,
+    searchText: normalizeSearchText(`${reading.question}\n${reading.notes}\n${reading.outcome}`),
+  }));
+  await replaceRows(session, readings, rows);
+  if (userId === null) return;
+  await session.delete(tombstones).where(and(eq(tombstones.userId, userId), isInList(tombstones.id, getIds(records))));
+}
+
+async function writeTombstones(
+  session: Session,
+  records: Tombstone[],
+  userId: string | null,
+  state: SyncState,
+): Promise<void> {
+  await session.delete(readings).where(isInList(readings.id, getIds(records)));
+  // A device that never had an account has no server copy to delete.
+  if (userId === null) return;
+  const rows = records.map((tombstone) => ({ ...tombstone, userId, syncState: state }));
+  await replaceRows(session, tombstones, rows);
+}
+
+/** Stores `records` as they are, replacing whatever has the same id. Call it inside a transaction. */
+export async function writeRecords(
+  session: Session,
+  records: ReadingRecord[],
+  state: Exclude<SyncState, 'local'> = 'pending',
+): Promise<void> {
+  const userId = await findLastUserId(session);
+  const liveReadings = records.filter(isLiveReading);
+  const newTombstones = records.filter(isTombstone);
+  if (liveReadings.length > 0) await writeReadings(session, liveReadings, userId, state);
+  if (newTombstones.length > 0) await writeTombstones(session, newTombstones, userId, state);
+}

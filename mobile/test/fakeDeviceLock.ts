@@ -1,0 +1,3 @@
+export function createFakeDeviceLock() {
+  return { authenticateOwner: jest.fn(async () => true) };
+}

@@ -1,0 +1,3 @@
+export function createFakeNotifier({ isPermissionGranted = true } = {}) {
+  return { requestPermission: jest.fn(async () => isPermissionGranted) };
+}
