@@ -1,0 +1,9 @@
+import { shareAsync } from 'expo-sharing';
+
+export interface Files {
+  shareFile(uri: string): Promise<void>;
+}
+
+export function createExpoFiles(): Files {
+  return { shareFile: shareAsync };
+}
