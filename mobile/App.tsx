@@ -1,0 +1,13 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ServicesContext, type Services } from '@/state/services';
+
+const routeContext = require.context('./app');
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} />
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DecorativeFigure } from '@/components/figure/Figure';
+import { openReading } from '@/components/shell/navigation';
+import { Icon, ThemedText, Touchable, type IconName } from '@/components/ui';
+import { formatRelativeDate } from '@/domain/dates';
+import { formatCastSummary } from '@/domain/hexagramLabels';
+import type { ReadingSummary } from '@/domain/reading';
+import { useNow } from '@/state/appState';
+import { spacing, useIsStackedLayout } from '@/theme';
+
+function Marker({ label, icon }: { label: string; icon?: IconName }): ReactElement {
+  return (
+    <View style={styles.marker}>
+      {icon && <Icon name={icon} size={14} color="secondaryText" />}
+      <ThemedText variant="detail" color="secondaryText">
+        {label}
+      </ThemedText>
+    </View>
+  );
+}
+
+/** A reading in a list. Pressing it opens the reading. */
+export function ReadingRow({ reading }: { reading: ReadingSummary }): ReactElement {
+  const now = useNow();
+  const isStacked = useIsStackedLayout();
+  return (
+    <Touchable onPress={() => openReading(reading.id)} style={[styles.row, isStacked && styles.stackedRow]}>
+      <DecorativeFigure lines={reading.lines} width={44} />
+      <View style={[styles.text, !isStacked && styles.flexible]}>
+        <View style={styles.details}>
+          <ThemedText variant="detail" color="secondaryText" style={styles.date}>
+            {formatRelativeDate(reading, now)}
+          </ThemedText>
+          {reading.status === 'draft' && <Marker label="Draft" />}
+          {reading.hasNotes && <Marker label="Note" icon="note" />}
+          {reading.hasOutcome && <Marker label="Outcome" icon="check" />}
+        </View>
+        <ThemedText variant="excerpt" numberOfLines={isStacked ? 4 : 2}>
+          {reading.question}
+        </ThemedText>
+        <ThemedText variant="detail" color="secondaryText">
+          {formatCastSummary(reading.lines)}
+        </ThemedText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.lg },
+  stackedRow: { flexDirection: 'column', gap: spacing.sm },
+  text: { gap: spacing.xs },
+  flexible: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  date: { flexGrow: 1 },
+  marker: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { LinePassage } from '@/components/text/LinePassage';
+import { Passage } from '@/components/text/Passage';
+import { TextSection } from '@/components/text/TextSection';
+import { ThemedText } from '@/components/ui';
+import { getHexagram, type Cast } from '@/domain/hexagrams';
+import { LINE_COUNT } from '@/domain/lines';
+
+export function ChangingLines({ cast }: { cast: Cast }): ReactElement {
+  const hexagram = getHexagram(cast.primaryNumber);
+  const changeCount = cast.changingPositions.length;
+
+  if (changeCount === 0) {
+    return (
+      <TextSection title="Unchanging">
+        <ThemedText variant="explanation" color="secondaryText">
+          This cast has no changing lines, so one hexagram is the whole reading.
+        </ThemedText>
+      </TextSection>
+    );
+  }
+  return (
+    <TextSection title={changeCount === 1 ? 'Changing line' : 'Changing lines'}>
+      {cast.changingPositions.map((position) => (
+        <LinePassage key={position} hexagram={hexagram} position={position} />
+      ))}
+      {changeCount === LINE_COUNT && hexagram.allLinesText !== undefined && (
+        <Passage
+          label="All six lines"
+          text={hexagram.allLinesText}
+          explanation={hexagram.allLinesExplanation}
+          isAccented
+        />
+      )}
+    </TextSection>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { Button } from '@/components/ui';
+import { ColorSchemeContext } from '@/theme';
+import { MessageScreen } from './MessageScreen';
+
+/** Replaces the whole app after a rendering error, so it depends on none of the app's providers. */
+export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <ColorSchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+      <MessageScreen
+        title="Something went wrong"
+        message="Sixfold couldn’t show that screen. Your journal is safe on this phone."
+      >
+        <Button label="Try again" onPress={retry} />
+      </MessageScreen>
+    </ColorSchemeContext>
+  );
+}

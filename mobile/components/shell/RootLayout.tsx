@@ -1,0 +1,25 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { createQueryClient } from '@/state/queryClient';
+import { AppThemeProvider } from './AppThemeProvider';
+import { RootNavigator } from './RootNavigator';
+import { StartupGate } from './StartupGate';
+
+export function RootLayout(): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <AppThemeProvider>
+            <StartupGate>
+              <RootNavigator />
+            </StartupGate>
+          </AppThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

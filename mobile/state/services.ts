@@ -1,0 +1,35 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { createContext, use } from 'react';
+import type { Database } from '@/db/database';
+import type { Clock } from '@/services/clock';
+import type { DeviceLock } from '@/services/deviceLock';
+import type { Dialogs } from '@/services/dialogs';
+import type { Files } from '@/services/files';
+import type { Haptics } from '@/services/haptics';
+import type { NativeControls } from '@/services/nativeControls';
+import type { Notifier } from '@/services/notifier';
+import type { RandomSource } from '@/services/randomSource';
+import type { SystemAppearance } from '@/services/systemAppearance';
+
+/** Everything that the app needs from the device. Each entry point supplies its own. */
+export interface Services {
+  database: Database;
+  preferenceStorage: Pick<AsyncStorageStatic, 'getItem' | 'setItem'>;
+  clock: Clock;
+  randomSource: RandomSource;
+  haptics: Haptics;
+  dialogs: Dialogs;
+  files: Files;
+  notifier: Notifier;
+  deviceLock: DeviceLock;
+  controls: NativeControls;
+  systemAppearance: SystemAppearance;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext ancestor');
+  return services;
+}

@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { NewerSchemaError } from '@/db/migrate';
+import { usePreferencesQuery } from './preferences';
+import { useServices } from './services';
+
+interface Startup {
+  status: 'loading' | 'ready' | 'failed' | 'appOutdated';
+  retryStartup(): void;
+}
+
+/** Opens the database and loads the preferences. */
+export function useStartup(): Startup {
+  const { database } = useServices();
+  const databaseQuery = useQuery({ queryKey: ['database'], queryFn: () => database.initialize().then(() => true) });
+  const queries = [databaseQuery, usePreferencesQuery()];
+
+  function getStatus(): Startup['status'] {
+    if (databaseQuery.error instanceof NewerSchemaError) return 'appOutdated';
+    if (queries.some((query) => query.isError)) return 'failed';
+    return queries.every((query) => query.isSuccess) ? 'ready' : 'loading';
+  }
+
+  return { status: getStatus(), retryStartup: () => queries.forEach((query) => void query.refetch()) };
+}
