@@ -1,0 +1,27 @@
+import { getButton, getVisibleText } from '../actions';
+import { expect, test } from '../fixtures';
+
+test('empty diary', async ({ page, captureState }) => {
+  await page.goto('/');
+  await expect(getVisibleText(page, 'No readings yet')).toBeVisible();
+  await captureState('diary-empty');
+
+  await getButton(page, 'More').click();
+  await captureState('diary-menu');
+});
+
+test('diary with readings', async ({ page, captureState }) => {
+  await page.goto('/?sample=1');
+  await expect(getButton(page, /studio lease/).first()).toBeVisible();
+  await captureState('diary');
+
+  await page.getByRole('searchbox').fill('zeppelin');
+  await expect(getVisibleText(page, 'No readings found')).toBeVisible();
+  await captureState('diary-no-results');
+});
+
+test('diary with the longest text', async ({ page, captureState }) => {
+  await page.goto('/?sample=extremes');
+  await expect(getButton(page, /My brother and I/)).toBeVisible();
+  await captureState('diary-extremes');
+});
