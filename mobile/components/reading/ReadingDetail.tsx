@@ -11,6 +11,7 @@ import { DeleteReadingButton } from './DeleteReadingButton';
 import { FigurePair } from './FigurePair';
 import { NotesFields } from './NotesFields';
 import { ReadingHeading } from './ReadingHeading';
+import { ReadingMenu } from './ReadingMenu';
 import { useOpenReading } from './useOpenReading';
 
 export function ReadingDetail({ reading }: { reading: Reading }): ReactElement {
@@ -28,7 +29,12 @@ export function ReadingDetail({ reading }: { reading: Reading }): ReactElement {
     <ScrollScreen
       leadingButton="back"
       scrollRef={scrollRef}
-      actions={<HeaderButton icon="note" label="Write" onPress={focusNotes} />}
+      actions={
+        <>
+          <HeaderButton icon="note" label="Write" onPress={focusNotes} />
+          <ReadingMenu readingId={reading.id} />
+        </>
+      }
     >
       <ReadingHeading reading={reading} />
       <FigurePair lines={reading.lines} />

@@ -9,3 +9,7 @@ export function openCreatedReading(readingId: string): void {
   router.dismissTo('/');
   openReading(readingId);
 }
+
+export function openHexagram(hexagramNumber: number): void {
+  router.navigate(`/hexagram/${hexagramNumber}`);
+}
