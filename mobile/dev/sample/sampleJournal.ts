@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import { min } from 'date-fns/min';
 import { parse } from 'date-fns/parse';
 import { subDays } from 'date-fns/subDays';
@@ -9,6 +11,8 @@ import extremeEntries from './extremes.json';
 import journalEntries from './journal.json';
 
 interface SampleEntry {
+  /** Identifies the entry to the `parentKey` of its follow-ups. */
+  key?: string;
   daysAgo: number;
   time: string;
   /** Line values, bottom first. */
@@ -18,9 +22,23 @@ interface SampleEntry {
   method?: string;
   notes?: string;
   outcome?: string;
+  /** Days from the reading to its `reviewDate`. */
+  reviewInDays?: number;
+  parentKey?: string;
 }
 
-function createSampleReading(entry: SampleEntry, id: string, now: Date): Reading {
+function getSampleId(entryIndex: number): string {
+  return `sample-${entryIndex + 1}`;
+}
+
+function findParentId(entries: SampleEntry[], { parentKey }: SampleEntry): string | null {
+  if (parentKey === undefined) return null;
+  const parentIndex = entries.findIndex(({ key }) => key === parentKey);
+  if (parentIndex === -1) throw new Error(`parentKey must match the key of an entry, got "${parentKey}"`);
+  return getSampleId(parentIndex);
+}
+
+function createSampleReading(entry: SampleEntry, id: string, parentReadingId: string | null, now: Date): Reading {
   const date = min([parse(entry.time, 'HH:mm', subDays(now, entry.daysAgo)), now]);
   const reading = createReading(
     id,
@@ -31,16 +49,19 @@ function createSampleReading(entry: SampleEntry, id: string, now: Date): Reading
       method: (entry.method ?? 'app_coins') as Method,
       lines: [...entry.lines].map(Number) as Lines,
       status: 'saved',
-      parentReadingId: null,
+      parentReadingId,
     },
     { editId: id, saveNumber: 1 },
     date,
   );
-  return { ...reading, notes: entry.notes ?? '', outcome: entry.outcome ?? '' };
+  const reviewDate = entry.reviewInDays === undefined ? null : format(addDays(date, entry.reviewInDays), 'yyyy-MM-dd');
+  return { ...reading, notes: entry.notes ?? '', outcome: entry.outcome ?? '', reviewDate };
 }
 
 /** `extremes` has the longest text and names that a screen must fit; any other name gives a realistic journal. */
 export function createSampleJournal(sampleName: string, now: Date): Reading[] {
   const entries: SampleEntry[] = sampleName === 'extremes' ? extremeEntries : journalEntries;
-  return entries.map((entry, index) => createSampleReading(entry, `sample-${index + 1}`, now));
+  return entries.map((entry, index) =>
+    createSampleReading(entry, getSampleId(index), findParentId(entries, entry), now),
+  );
 }
