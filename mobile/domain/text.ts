@@ -11,6 +11,10 @@ export function sanitizeText(text: string): string {
   return text.replace(PAIR_OR_UNSTORABLE, '$1');
 }
 
+export function isStorableText(text: string): boolean {
+  return sanitizeText(text).length === text.length;
+}
+
 /** Folds case, accents and typographic quotes. Upper case also equates ß with ss and ς with σ. */
 export function normalizeSearchText(text: string): string {
   return text
