@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollScreen } from '@/components/ui';
+import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection';
 import { PracticeSection } from './PracticeSection';
@@ -10,6 +11,7 @@ export function SettingsScreen(): ReactElement {
       <AppearanceSection />
       <PracticeSection />
       <DataSection />
+      <AboutSection />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { AboutTextScreen as default } from '@/components/about/AboutTextScreen';
