@@ -9,6 +9,8 @@ export type Lines = LineValue[];
 /** Six slots, bottom first; null where no value is chosen yet. */
 export type PartialLines = (LineValue | null)[];
 
+export const EMPTY_LINES: PartialLines = [null, null, null, null, null, null];
+
 export const LINE_NAMES: Record<LineValue, string> = {
   6: 'old yin',
   7: 'young yang',

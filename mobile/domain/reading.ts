@@ -74,6 +74,11 @@ export interface ReadingSummary extends Pick<
   hasOutcome: boolean;
 }
 
+/** Whether the user entered the lines, as opposed to the app casting them. */
+export function isManualMethod(method: Method): boolean {
+  return method !== 'app_coins' && method !== 'app_yarrow';
+}
+
 export function isTombstone(record: ReadingRecord): record is Tombstone {
   return record.deletedAt !== null;
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineFigure } from '@/components/figure/LineFigure';
-import { Card, SegmentedControl, ThemedText } from '@/components/ui';
-import { formatCastSummary } from '@/domain/hexagramLabels';
-import { areLinesComplete, LINE_INDEXES_TOP_FIRST, LINE_NAMES, LINE_VALUES, type PartialLines } from '@/domain/lines';
+import { SegmentedControl, ThemedText } from '@/components/ui';
+import { LINE_INDEXES_TOP_FIRST, LINE_NAMES, LINE_VALUES, type PartialLines } from '@/domain/lines';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme';
 
 const MAX_LINE_WIDTH = 112;
@@ -22,7 +21,7 @@ interface LinePickerProps {
 export function LinePicker({ lines, onChange }: LinePickerProps): ReactElement {
   const lineWidth = Math.min(MAX_LINE_WIDTH, useWindowDimensions().width - PICKER_WIDTH - ROW_CHROME_WIDTH);
   return (
-    <Card style={styles.card}>
+    <View style={styles.rows}>
       {LINE_INDEXES_TOP_FIRST.map((index) => (
         <View key={index} style={styles.row}>
           <ThemedText aria-hidden variant="detail" color="secondaryText" style={styles.position}>
@@ -41,25 +40,13 @@ export function LinePicker({ lines, onChange }: LinePickerProps): ReactElement {
           />
         </View>
       ))}
-      <View style={styles.summary}>
-        {areLinesComplete(lines) ? (
-          <ThemedText variant="heading" isCentered>
-            {formatCastSummary(lines)}
-          </ThemedText>
-        ) : (
-          <ThemedText variant="explanation" color="secondaryText" isCentered>
-            Start with line 1, at the bottom.
-          </ThemedText>
-        )}
-      </View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  rows: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   position: { fontVariant: ['tabular-nums'] },
   picker: { flex: 1, flexWrap: 'nowrap' },
-  summary: { justifyContent: 'flex-end', minHeight: 36 },
 });

@@ -64,3 +64,36 @@ test('restores an unfinished entry after a restart', async () => {
 
   expect(screen.getByText('53 Development → 20 Contemplation')).toBeOnTheScreen();
 });
+
+async function enterHexagramNumber(numberText) {
+  const app = await renderApp('/manual');
+  await app.user.press(screen.getByText('By number'));
+  fireEvent.changeText(screen.getByLabelText('Hexagram number'), numberText);
+  return app;
+}
+
+test('builds the cast from a hexagram number and its changing lines', async () => {
+  const { user } = await enterHexagramNumber('2');
+
+  await user.press(screen.getByLabelText('Line 2 is changing'));
+  await user.press(screen.getByLabelText('Line 3 is changing'));
+
+  expect(screen.getByText('2 The Receptive → 46 Pushing Upward')).toBeOnTheScreen();
+});
+
+test.each(['0', '65', '4.5', 'x'])('refuses the hexagram number %s', async (numberText) => {
+  await enterHexagramNumber(numberText);
+
+  expect(screen.getByText('Enter a number from 1 to 64.')).toBeOnTheScreen();
+});
+
+test('starts an empty entry on the same date after "Save and add another"', async () => {
+  const { user } = await fillEntry();
+  fireEvent(screen.getByLabelText('Date'), 'change', new Date('2026-07-01T12:00:00Z'));
+
+  await user.press(screen.getByText('Save and add another'));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Question')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Date')).toHaveProp('value', new Date('2026-07-01T12:00:00Z'));
+});

@@ -1,104 +1,106 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { QuestionField } from '@/components/question/QuestionField';
-import { TopicPicker } from '@/components/question/TopicPicker';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { openCreatedReading } from '@/components/shell/navigation';
-import {
-  Button,
-  FieldError,
-  Hint,
-  ListGroup,
-  ScrollScreen,
-  Section,
-  SegmentedControl,
-  type SegmentOption,
-} from '@/components/ui';
+import { Button, FieldError, Hint, ScrollScreen } from '@/components/ui';
 import { toReadingTime } from '@/domain/dates';
 import { isValidQuestion } from '@/domain/limits';
-import { areLinesComplete, type PartialLines } from '@/domain/lines';
-import type { Method, Reading } from '@/domain/reading';
+import { areLinesComplete, EMPTY_LINES, type PartialLines } from '@/domain/lines';
+import type { Reading } from '@/domain/reading';
 import { useNow } from '@/state/appState';
 import { useFormDraft, type FormDefinition } from '@/state/formDrafts';
 import { useCreateReading } from '@/state/readings';
-import { DateTimeRow } from './DateTimeRow';
-import { LinePicker } from './LinePicker';
+import { CastInput } from './CastInput';
+import { ReadingFields, type ReadingFieldValues } from './ReadingFields';
+import { SavedEntryBanner } from './SavedEntryBanner';
 
-interface ManualEntryFields extends Pick<Reading, 'question' | 'topic' | 'method'> {
+interface ManualEntryFields extends ReadingFieldValues {
   lines: PartialLines;
+  /** Milliseconds since the epoch; null until the user picks a date or a time. */
+  chosenTime: number | null;
 }
 
 const MANUAL_ENTRY_FORM: FormDefinition<ManualEntryFields> = {
   formName: 'manualEntry',
-  emptyFields: { question: '', topic: null, method: 'yarrow', lines: [null, null, null, null, null, null] },
+  emptyFields: { question: '', topic: null, method: 'yarrow', lines: EMPTY_LINES, chosenTime: null },
 };
-
-const METHOD_OPTIONS: SegmentOption<Method>[] = [
-  { value: 'yarrow', label: 'Yarrow' },
-  { value: 'manual_coins', label: 'Own coins' },
-  { value: 'other', label: 'Other' },
-];
 
 export function ManualEntryScreen(): ReactElement {
   const now = useNow();
   const { fields, updateFields } = useFormDraft(MANUAL_ENTRY_FORM);
-  const [date, setDate] = useState(now);
+  const [savedReadings, setSavedReadings] = useState<Reading[]>([]);
   const creation = useCreateReading();
-  const isSaving = useRef(false);
-  const { lines } = fields;
-  const isFutureDate = date > now;
-  const isComplete = areLinesComplete(lines) && isValidQuestion(fields.question);
+  const isSavingRef = useRef(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  useEffect(() => {
-    if (creation.isError) isSaving.current = false;
-  }, [creation.isError, creation.submittedAt]);
+  const { lines, chosenTime, ...values } = fields;
+  const lastSavedReading = savedReadings.at(-1);
+  // In a notebook, the next entry's date is close to the previous one's.
+  const date = new Date(chosenTime ?? lastSavedReading?.createdAt ?? now);
+  const isComplete = areLinesComplete(lines) && isValidQuestion(values.question);
+  const canSave = isComplete && date <= now;
 
-  function saveEntry(): void {
-    if (!isComplete || isSaving.current) return;
-    isSaving.current = true;
+  function saveEntry(onSaved: (reading: Reading) => void): void {
+    if (!canSave || isSavingRef.current) return;
+    isSavingRef.current = true;
+    Keyboard.dismiss();
     creation.mutate(
-      { ...fields, lines, ...toReadingTime(date), status: 'saved', parentReadingId: null },
+      { ...values, lines, ...toReadingTime(date), status: 'saved', parentReadingId: null },
       {
         onSuccess(reading) {
-          openCreatedReading(reading.id);
-          updateFields({ ...MANUAL_ENTRY_FORM.emptyFields, method: fields.method });
+          updateFields({ ...MANUAL_ENTRY_FORM.emptyFields, method: values.method });
+          onSaved(reading);
+        },
+        onSettled() {
+          isSavingRef.current = false;
         },
       },
     );
+  }
+
+  function startNextEntry(reading: Reading): void {
+    setSavedReadings([...savedReadings, reading]);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   return (
     <ScrollScreen
       leadingButton="back"
       title="Manual entry"
+      scrollRef={scrollRef}
       footer={
         <>
-          {!isComplete && <Hint>Choose six lines and write the question to save.</Hint>}
+          {!isComplete && <Hint>Needs six lines and a question.</Hint>}
           {creation.isError && (
             <FieldError message="Couldn’t save this reading. Check that your phone has free storage." />
           )}
-          <Button label="Save" isDisabled={!isComplete || isFutureDate} onPress={saveEntry} />
+          <Button
+            label="Save"
+            isDisabled={!canSave}
+            onPress={() => saveEntry((reading) => openCreatedReading(reading.id))}
+          />
         </>
       }
     >
-      <LinePicker lines={lines} onChange={(changedLines) => updateFields({ lines: changedLines })} />
-      <QuestionField
-        title="Question"
-        placeholder="What did you ask?"
-        value={fields.question}
-        onChange={(question) => updateFields({ question })}
+      {lastSavedReading && <SavedEntryBanner reading={lastSavedReading} savedCount={savedReadings.length} />}
+      <CastInput
+        lines={lines}
+        resetKey={savedReadings.length}
+        onChange={(changedLines) => updateFields({ lines: changedLines })}
       />
-      <TopicPicker value={fields.topic} onChange={(topic) => updateFields({ topic })} />
-      <Section title="How and when">
-        <SegmentedControl
-          label="Method"
-          options={METHOD_OPTIONS}
-          value={fields.method}
-          onChange={(method) => updateFields({ method })}
-        />
-        <ListGroup>
-          <DateTimeRow value={date} maximumDate={now} onChange={setDate} />
-        </ListGroup>
-        {isFutureDate && <FieldError message="The date and time can’t be in the future." />}
-      </Section>
+      <ReadingFields
+        values={values}
+        onChange={updateFields}
+        date={date}
+        maximumDate={now}
+        onChangeDate={(changedDate) => updateFields({ chosenTime: changedDate.getTime() })}
+      />
+      <Button
+        label="Save and add another"
+        variant="secondary"
+        isDisabled={!canSave}
+        onPress={() => saveEntry(startNextEntry)}
+      />
     </ScrollScreen>
   );
 }
