@@ -60,11 +60,11 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("sync_cursor", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("record", postgresql.JSON(astext_type=sa.Text()), nullable=False),
+        sa.Column("record_json", sa.Text(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_deleted", sa.Boolean(), nullable=False),
         sa.Column("versions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("checksum", sa.LargeBinary(), nullable=False),
+        sa.Column("content_checksum", sa.LargeBinary(), nullable=False),
         sa.Column("byte_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_readings_user_id"), ondelete="CASCADE"

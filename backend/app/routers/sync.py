@@ -1,7 +1,8 @@
+import json
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from fastapi.responses import JSONResponse
+from fastapi.responses import Response
 
 from app.dependencies import DatabaseSession, VerifiedClaims
 from app.error_responses import document_errors
@@ -31,10 +32,10 @@ async def push_readings(body: PushRequest, claims: VerifiedClaims, db: DatabaseS
 @router.get("/pull", response_model=PullResponse, responses=document_errors(InvalidTokenError))
 async def pull_readings(
     claims: VerifiedClaims, db: DatabaseSession, since: SinceParameter = None
-) -> JSONResponse:
+) -> Response:
     """Return one page of the records whose sync cursor is later than `since`."""
     page = await sync_service.list_changed_records(db, claims.user_id, since)
-    # Records are validated when stored. Returning a response object skips a second validation.
-    return JSONResponse(
-        {"readings": page.records, "nextSince": format_timestamp(page.next_cursor), "hasMore": page.has_more}
-    )
+    # Records are validated and encoded when stored. Repeating either would dominate the time of a pull.
+    paging = json.dumps({"nextSince": format_timestamp(page.next_cursor), "hasMore": page.has_more})
+    body = paging.removesuffix("}") + ', "readings": [' + ",".join(page.encoded_records) + "]}"
+    return Response(body, media_type="application/json")

@@ -9,7 +9,7 @@ from pathlib import Path
 from uuid import UUID
 
 import anyio
-from sqlalchemy import Text, cast, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.limits import MAX_BATCH_RECORDS
@@ -32,7 +32,7 @@ async def export_backup(db: AsyncSession, user_id: UUID, output_path: Path) -> N
         "exportedAt": format_timestamp(datetime.now(UTC)),
     }
     encoded_records = await db.stream_scalars(
-        select(cast(Reading.record, Text))
+        select(Reading.record_json)
         .where(Reading.user_id == user_id, ~Reading.is_deleted)
         .order_by(Reading.sync_cursor)
     )

@@ -66,7 +66,8 @@ class ChangeListener:
 
             while not termination_event.is_set():
                 try:
-                    await asyncio.wait_for(termination_event.wait(), HEARTBEAT_INTERVAL_SECONDS)
+                    async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+                        await termination_event.wait()
                 except TimeoutError:
                     # Only a query detects a peer that vanished without closing the socket.
                     await connection.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)

@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager
 from random import Random
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import JSON, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app import generation
@@ -70,6 +70,8 @@ async def _charge_quota(db: AsyncSession, user_id: UUID) -> AsyncIterator[None]:
 
 async def _find_synced_lines(db: AsyncSession, user_id: UUID, reading_id: str) -> Lines | None:
     lines = await db.scalar(
-        select(Reading.record["lines"]).where(Reading.user_id == user_id, Reading.id == reading_id)
+        select(cast(Reading.record_json, JSON)["lines"]).where(
+            Reading.user_id == user_id, Reading.id == reading_id
+        )
     )
     return tuple(lines) if lines else None

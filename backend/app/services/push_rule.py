@@ -17,18 +17,18 @@ class PushOutcome(Enum):
 
 @dataclass(frozen=True)
 class Revision:
-    """The parts of a record that the push rule compares."""
+    """The parts of a record that the push rule compares. Equal revisions mean identical records."""
 
     updated_at: datetime
     versions: Versions
     is_deleted: bool
-    checksum: bytes
+    content_checksum: bytes
 
 
 def decide_outcome(incoming: Revision, stored: Revision | None) -> PushOutcome:
     if stored is None or _is_superseded(stored, incoming):
         return PushOutcome.STORED
-    return PushOutcome.UNCHANGED if incoming.checksum == stored.checksum else PushOutcome.STALE
+    return PushOutcome.UNCHANGED if incoming == stored else PushOutcome.STALE
 
 
 def restore_reading(reading: ReadingRecord, tombstone: Revision, now: datetime) -> ReadingRecord:

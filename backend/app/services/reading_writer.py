@@ -1,7 +1,6 @@
 """Applies the push rule to a batch of records. The caller holds the user's lock and commits."""
 
 import hashlib
-import json
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
@@ -17,9 +16,6 @@ from app.schemas.timestamps import MILLISECOND, truncate_to_milliseconds
 from app.services.change_notifications import publish_change
 from app.services.push_rule import PushOutcome, Revision, decide_outcome
 
-# Sorted keys make the checksum independent of the order of the entries in `versions`.
-_CANONICAL_ENCODER = json.JSONEncoder(sort_keys=True, ensure_ascii=False, separators=(",", ":"))
-
 
 async def load_revisions(
     db: AsyncSession, user_id: UUID, records: Sequence[SyncRecord]
@@ -27,11 +23,13 @@ async def load_revisions(
     """Return the stored revision of each of `records` that the user already has, by id."""
     record_ids = literal([record.id for record in records], ARRAY(Text))
     rows = await db.execute(
-        select(Reading.id, Reading.updated_at, Reading.versions, Reading.is_deleted, Reading.checksum).where(
-            Reading.user_id == user_id, Reading.id == any_(record_ids)
-        )
+        select(
+            Reading.id, Reading.updated_at, Reading.versions, Reading.is_deleted, Reading.content_checksum
+        ).where(Reading.user_id == user_id, Reading.id == any_(record_ids))
     )
-    return {row.id: Revision(row.updated_at, row.versions, row.is_deleted, row.checksum) for row in rows}
+    return {
+        row.id: Revision(row.updated_at, row.versions, row.is_deleted, row.content_checksum) for row in rows
+    }
 
 
 async def write_records(
@@ -44,7 +42,7 @@ async def write_records(
     rows_by_id = {}
     for record in records:
         row = create_row(user_id, record, cursor)
-        revision = Revision(row["updated_at"], row["versions"], row["is_deleted"], row["checksum"])
+        revision = Revision(row["updated_at"], row["versions"], row["is_deleted"], row["content_checksum"])
         outcome = decide_outcome(revision, revisions.get(record.id))
         outcomes.append(outcome)
         if outcome is PushOutcome.STORED:
@@ -61,18 +59,19 @@ async def write_records(
 
 def create_row(user_id: UUID, record: SyncRecord, sync_cursor: datetime) -> dict[str, Any]:
     """Return the column values of `record` in the readings table."""
-    document = record.model_dump(mode="json")
-    canonical_json = _CANONICAL_ENCODER.encode(document).encode()
+    record_json = record.model_dump_json()
+    # The push rule compares these two fields by value, so the key order of `versions` does not matter.
+    content_json = record.model_dump_json(exclude={"updated_at", "versions"})
     return {
         "user_id": user_id,
         "id": record.id,
         "sync_cursor": sync_cursor,
-        "record": document,
+        "record_json": record_json,
         "updated_at": record.updated_at,
         "is_deleted": record.deleted_at is not None,
         "versions": record.versions,
-        "checksum": hashlib.sha256(canonical_json).digest(),
-        "byte_count": len(canonical_json),
+        "content_checksum": hashlib.sha256(content_json.encode()).digest(),
+        "byte_count": len(record_json.encode()),
     }
 
 
