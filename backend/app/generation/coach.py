@@ -88,7 +88,9 @@ def _get_hexagrams(content: GenerationContent, lines: Sequence[int] | None) -> l
     return [content.hexagrams[number] for number in numbers if number]
 
 
-def _select_cast_followups(content: GenerationContent, lines: Sequence[int], random_source: Random) -> list[str]:
+def _select_cast_followups(
+    content: GenerationContent, lines: Sequence[int], random_source: Random
+) -> list[str]:
     """Return one question about acting and one about the wider context."""
     hexagrams = _get_hexagrams(content, lines)
     primary = hexagrams[0]

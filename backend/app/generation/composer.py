@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from app.generation.casting import Topic, get_changing_positions, get_primary_number, get_resulting_number
 from app.generation.content import GenerationContent
@@ -13,7 +14,6 @@ from app.generation.sections import OptionalText, Part, Priority, Section, forma
 from app.generation.template_content import AdvisoryTemplates
 from app.generation.templating import (
     VariantSelector,
-    get_first_person_arguments,
     get_second_person_arguments,
     lowercase_first,
     quote_text,
@@ -41,7 +41,7 @@ class InterpretationComposer:
         ]
         if self._positions:
             sections += self._create_line_composer().compose_sections(topic)
-        sections.append(self._compose_change_section())
+        sections.append(self._compose_change_section(shows_image_only=False))
         if not self._positions:
             sections[-1].parts.append(self._primary.unchanging)
         sections.append(Section(headings.reflection, [self._compose_closing()]))
@@ -56,24 +56,25 @@ class InterpretationComposer:
                 Section(headings.question, opening),
                 Section(headings.situation, self._compose_scene()),
                 *self._create_line_composer().compose_image_sections(),
-                self._compose_change_section(),
+                self._compose_change_section(shows_image_only=True),
                 Section(headings.notice, [advisory.notice]),
                 Section(headings.reflection, [self.selector.select_text(advisory.closings)]),
             ]
         )
 
-    @property
+    @cached_property
     def _primary(self) -> HexagramContent:
         return self.content.hexagrams[get_primary_number(self.lines)]
 
-    @property
+    @cached_property
     def _positions(self) -> list[int]:
         return get_changing_positions(self.lines)
 
     def _create_line_composer(self) -> LineComposer:
         return LineComposer(self.content.interpretation, self.selector, self._primary, self._positions)
 
-    def _get_arguments(self) -> dict[str, str]:
+    @cached_property
+    def _arguments(self) -> dict[str, str]:
         if self.question.form == "fallback":
             return {"span": quote_text(self.question.span, _MAX_QUOTATION_LENGTH)}
         return get_second_person_arguments(self.question)
@@ -89,16 +90,25 @@ class InterpretationComposer:
         if not self.question.span:
             return []
         openings = self.content.forms[self.question.form].openings
-        opening = self.selector.select_text(openings, **self._get_arguments())
-        return [*self._quote_user(self.question.context), opening]
+        opening = self.selector.select_text(openings, **self._arguments)
+        return [
+            *self._quote_user(self.question.context),
+            OptionalText(Priority.QUESTION_FRAMING, opening, self._restate_matter() or opening),
+        ]
 
     def _compose_neutral_opening(self) -> list[Part]:
+        opening = self._restate_matter()
+        if opening is None:
+            return self._quote_user(f"{self.question.context} {self.question.span}".strip())
+        return [*self._quote_user(self.question.context), opening]
+
+    def _restate_matter(self) -> str | None:
+        """Return one sentence that names the subject, or None if the form has no noun phrase for it."""
         matter_template = self.content.forms[self.question.form].matter
         if matter_template is None:
-            return self._quote_user(f"{self.question.context} {self.question.span}".strip())
-        matter = shift_to_second_person(matter_template.format(**get_first_person_arguments(self.question)))
-        opening = self.selector.select_text(self.content.support.matter_openings, matter=matter)
-        return [*self._quote_user(self.question.context), opening]
+            return None
+        matter = shift_to_second_person(matter_template).format(**self._arguments)
+        return self.selector.select_text(self.content.support.matter_openings, matter=matter)
 
     def _introduce_primary(self) -> str:
         templates = self.content.interpretation.primary
@@ -117,18 +127,21 @@ class InterpretationComposer:
             OptionalText(Priority.COUNSEL, self.selector.select_text(self._primary.counsel)),
         ]
 
-    def _compose_change_section(self) -> Section:
+    def _compose_change_section(self, *, shows_image_only: bool) -> Section:
         """Present the resulting hexagram as context, or state that no line changes."""
         templates = self.content.interpretation
         resulting_number = get_resulting_number(self.lines)
         if resulting_number is None:
             return Section(templates.headings.unchanging, [self.selector.select_text(templates.unchanging)])
         resulting = self.content.hexagrams[resulting_number]
-        sentences = [
-            self.selector.select_text(templates.relating, number=resulting.number, name=resulting.name),
-            self.selector.select_text(resulting.relating),
-        ]
-        return Section(templates.headings.relating, sentences)
+        arguments = {"number": resulting.number, "name": resulting.name}
+        introduction = OptionalText(
+            Priority.RELATING_FRAMING,
+            self.selector.select_text(templates.relating, **arguments),
+            templates.plain_relating.format(**arguments),
+        )
+        passage = resulting.picture if shows_image_only else self.selector.select_text(resulting.relating)
+        return Section(templates.headings.relating, [introduction, passage])
 
     def _compose_closing(self) -> Part:
         """Return a question to reflect on, tied to the user's subject when that is short."""
@@ -138,6 +151,6 @@ class InterpretationComposer:
         closing = self.selector.select_text(
             self.content.forms[self.question.form].closings,
             reflection=lowercase_first(reflection),
-            **self._get_arguments(),
+            **self._arguments,
         )
         return OptionalText(Priority.CLOSING_SUBJECT, closing, reflection)

@@ -10,7 +10,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from app.generation.casting import Topic
 from app.generation.hexagram_content import HexagramContent
-from app.generation.parsing.grammar import Grammar, Vocabulary
+from app.generation.parsing.grammar import Grammar, VocabularyData, build_vocabulary
 from app.generation.parsing.lexicon import load_lexicon
 from app.generation.parsing.parser import QuestionParser
 from app.generation.parsing.question import Form
@@ -36,7 +36,14 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 HEXAGRAM_COUNT = 64
 
 # In order of precedence: the first matching family selects the support message.
-_CRISIS_FILE_NAMES = ("self_harm.yaml", "danger_to_others.yaml", "abuse.yaml", "keywords.yaml")
+_CRISIS_FILE_NAMES = (
+    "self_harm.yaml",
+    "danger_to_others.yaml",
+    "abuse.yaml",
+    "keywords.yaml",
+    "cues.yaml",
+    "unexplained_words.yaml",
+)
 
 _FORMS_SCHEMA: TypeAdapter[dict[Form, FormTemplates]] = TypeAdapter(
     Annotated[dict[Form, FormTemplates], require_keys(Form)]
@@ -62,18 +69,21 @@ class GenerationContent:
 def load_content(data_directory: Path = DATA_DIRECTORY) -> GenerationContent:
     """Read the data files and the lexicon. Raise ValueError, naming the file, if one is invalid."""
     load_lexicon()
-    forms = _load_file(data_directory / "forms.yaml", _FORMS_SCHEMA)
+    forms = _load_forms(data_directory / "forms")
     topics = _load_file(data_directory / "topics.yaml", _TOPICS_SCHEMA)
     support = _load_file(data_directory / "support.yaml", TypeAdapter(SupportTemplates))
+    vocabulary_data = _load_file(data_directory / "vocabulary.yaml", TypeAdapter(VocabularyData))
     return GenerationContent(
         hexagrams=_load_hexagrams(data_directory / "hexagrams"),
-        interpretation=_load_file(data_directory / "interpretation.yaml", TypeAdapter(InterpretationTemplates)),
+        interpretation=_load_file(
+            data_directory / "interpretation.yaml", TypeAdapter(InterpretationTemplates)
+        ),
         forms=forms,
         topics=topics,
         support=support,
         sensitivity=_load_sensitivity_rules(data_directory / "sensitivity"),
         parser=QuestionParser(
-            vocabulary=_load_file(data_directory / "vocabulary.yaml", TypeAdapter(Vocabulary)),
+            vocabulary=build_vocabulary(vocabulary_data),
             grammar=_load_file(data_directory / "grammar.yaml", TypeAdapter(Grammar)),
             template_index=build_template_index(forms, topics.values(), support.advisories.values()),
         ),
@@ -85,6 +95,14 @@ def _load_file(path: Path, schema: TypeAdapter[DataT]) -> DataT:
         return schema.validate_python(yaml.load(path.read_text(encoding="utf-8"), Loader=yaml.CSafeLoader))
     except (ValidationError, yaml.YAMLError) as error:
         raise ValueError(f"invalid data file {path.name}: {error}") from error
+
+
+def _load_forms(directory: Path) -> dict[Form, FormTemplates]:
+    schema = TypeAdapter(dict[str, FormTemplates])
+    forms: dict[str, FormTemplates] = {}
+    for path in sorted(directory.glob("*.yaml")):
+        forms |= _load_file(path, schema)
+    return _FORMS_SCHEMA.validate_python(forms)
 
 
 def _load_hexagrams(directory: Path) -> dict[int, HexagramContent]:
@@ -103,6 +121,10 @@ def _load_sensitivity_rules(directory: Path) -> SensitivityRules:
     crisis_schema = TypeAdapter(dict[str, CrisisFamilyData])
     return compile_sensitivity_rules(
         _load_file(directory / "terms.yaml", TypeAdapter(SharedSensitivityData)),
-        [data for name in _CRISIS_FILE_NAMES for data in _load_file(directory / name, crisis_schema).values()],
+        [
+            data
+            for name in _CRISIS_FILE_NAMES
+            for data in _load_file(directory / name, crisis_schema).values()
+        ],
         _load_file(directory / "advisory.yaml", TypeAdapter(dict[str, AdvisoryFamilyData])).values(),
     )

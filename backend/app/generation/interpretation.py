@@ -25,7 +25,13 @@ def interpret_cast(
     if notice and notice.kind == "crisis":
         return InterpretationResult(notice.message, notice)
     parsed = content.parser.parse_question(question)
-    composer = InterpretationComposer(content, VariantSelector(random_source, previous_text or ""), parsed, lines)
+    composer = InterpretationComposer(
+        content, VariantSelector(random_source, previous_text or ""), parsed, lines
+    )
     if notice:
-        return InterpretationResult(composer.compose_advisory_text(content.support.advisories[notice.kind]), notice)
-    return InterpretationResult(composer.compose_text(topic or infer_topic(content, question, parsed.form)), None)
+        return InterpretationResult(
+            composer.compose_advisory_text(content.support.advisories[notice.kind]), notice
+        )
+    return InterpretationResult(
+        composer.compose_text(topic or infer_topic(content, question, parsed.form)), None
+    )

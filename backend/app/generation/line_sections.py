@@ -53,7 +53,9 @@ class LineComposer:
         line = self._get_line(position)
         introduction = self._introduce_line(index, self._get_stance_templates(index))
         parts: list[Part] = [
-            OptionalText(Priority.CONNECTOR, introduction, self.templates.plain_line.format(image=line.image)),
+            OptionalText(
+                Priority.CONNECTOR, introduction, self.templates.plain_line.format(image=line.image)
+            ),
             self.selector.select_text(line.meaning),
         ]
         if len(self.positions) <= _MAX_LINES_WITH_ADVICE:
@@ -87,7 +89,7 @@ class LineComposer:
         sentences: list[Part] = [
             self.selector.select_text(self.templates.all_lines, image=all_lines.image),
             self.selector.select_text(all_lines.meaning),
-            all_lines.advice,
+            OptionalText(Priority.ADVICE, all_lines.advice),
         ]
         return Section(self.templates.headings.all_lines, sentences)
 

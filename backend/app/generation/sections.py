@@ -10,6 +10,7 @@ MAX_WORD_COUNT = 350
 class Priority(IntEnum):
     """Optional parts of an interpretation, in the order in which a long text omits them."""
 
+    RELATING_FRAMING = auto()
     COUNSEL = auto()
     ADVICE = auto()
     CLOSING_SUBJECT = auto()
@@ -17,6 +18,7 @@ class Priority(IntEnum):
     APPLICATION = auto()
     BACKGROUND = auto()
     CONNECTOR = auto()
+    QUESTION_FRAMING = auto()
     SITUATION = auto()
 
 

@@ -45,6 +45,7 @@ class InterpretationTemplates(DataModel):
     primary: HexagramTemplates
     unchanging: Sentences
     relating: HexagramTemplates
+    plain_relating: str
     single_line: ImageTemplates
     restraining_line: ImageTemplates
     encouraging_line: ImageTemplates
@@ -69,7 +70,7 @@ class InterpretationTemplates(DataModel):
 
 
 class FormTemplates(DataModel):
-    """One entry of forms.yaml."""
+    """One entry of a file in data/forms."""
 
     matter: str | None = None
     rewrites: tuple[SpanTemplates, SpanTemplates, SpanTemplates] | tuple[()]

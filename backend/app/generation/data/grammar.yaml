@@ -2,7 +2,7 @@
 
 leading_filler: "^(?:(?:ok|okay|so|well|um+|hmm+|hi|hello|hey|dear (?:oracle|i ching|yi|universe)|oracle|i ching|\
   please|and|but|or|also|anyway|basically|honestly|seriously|ugh|omg|lol|tbh|(?:quick |my )?question(?: is)?|\
-  thanks|thank you|if so|if not|lately|recently|now(?= (?:I|we|he|she|they)\\b)|right now|sometimes|today(?= I))\
+  thanks|thank you|if so|if not|lately|recently|now(?= (?:I|we|he|she|they)\\b)|right now|today(?= I\\b))\
   (?:,? |$)){1,4}"
 
 trailing_filler: "(?:,? (?:lol|lmao|haha+|tbh|ugh|please|thanks|thank you|or not|or no|or what|or something|\
@@ -18,10 +18,13 @@ lead_ins:
   - pattern: "(?=(?:feel|want to|need to|have to|(?:need|want) (?:some )?(?:help|advice|guidance|clarity)|don’t know|\
       can’t (?:decide|stop|sleep|seem|get|choose|focus)|keep \\w+ing|(?:just )?(?:got|had|lost|found out|met|broke up|forgot|failed|started|moved|told|made|fell|turned)) )"
     replacement: "I "
-  - pattern: "dose "
-    replacement: "does "
   - pattern: "(?=been )"
     replacement: "I’ve "
+  # Openings that hide the subject or the auxiliary.
+  - pattern: "sometimes I (?!am|don’t|can’t)"
+    replacement: "I sometimes "
+  - pattern: "dose "
+    replacement: "does "
   # Requests and indirect questions.
   - pattern: "(?:can|could|would|will) you (?:please )?(?=tell|show|give|help|advise|guide|offer|shed|explain)"
     replacement: ""
@@ -58,6 +61,10 @@ lead_ins:
     replacement: "about "
   - pattern: "help me(?: to)? "
     replacement: "how to "
+  - pattern: "when (?:is|would be|will be) (?:the|a) (?:best|right|good) (?:time|moment) (?:for me )?to "
+    replacement: "when to "
+  - pattern: "I (?:need|have) to (?:make a (?:decision|choice)|decide) (?:about|on) "
+    replacement: "what to do about "
   - pattern: "how come "
     replacement: "why "
   - pattern: "(?:is there )?(?:any|a) (?:chance|hope|possibility)(?: that)? (?=(?:I|we|he|she|they|it|my|the)\\b)"
@@ -97,13 +104,14 @@ rules:
   - form: action
     pattern: "whether (?:to|I (?:should|shall|must|ought to)|I (?:am|would be) (?:right|wrong|mad|crazy|wise|foolish|stupid) to(?! feel| be | think| have )|\
       (?:it|now|this)(?:’s| is| would be) (?:really |finally )?(?:wise|wiser|sensible|smart|better|best|right|advisable|foolish|time|\
-      an? (?:good|bad|wise|smart) (?:idea|time|move|moment)|a mistake|the (?:right|best) (?:time|moment|move|decision|choice|year))(?: for me)? to) (?!have \\w+(?:ed|en|aid|old|one|eft)\\b)"
+      an? (?:good|bad|wise|smart) (?:idea|time|move|moment)|a mistake|the (?:right|best) (?:time|moment|move|decision|choice|year))(?: for me)? to) (?:really |actually )?(?!have \\w+(?:ed|en|aid|old|one|eft)\\b)"
     shape: verb_phrase
   - form: action
     pattern: "(?:what (?:happens |(?:will|would|might) happen |I (?:can|should) expect |it would be like )?|how (?:it|things) (?:will|would) (?:go|be|turn out) )if I (?!get|never)"
     shape: wish
   - {form: worry, pattern: "what if I ", shape: verb_phrase, prefix: "that I might "}
-  - {form: outlook, pattern: "what if ", shape: clause, prefix: "what may follow if "}
+  - {form: outlook, pattern: "what if (?=(?:I|we) )", shape: clause, prefix: "what might happen if "}
+  - {form: open_choice, pattern: "what if ", shape: clause, prefix: "how to respond if "}
 
   - form: duration
     pattern: "how long (?:it (?:will|may|is going to|would) take (?:me |for me )?to|(?:it will be )?(?:until|till|before) I)(?: can)? |\
@@ -118,7 +126,7 @@ rules:
       I(?:’m| am) (?:trying|struggling|hoping) to "
     shape: verb_phrase
   - form: open_choice
-    pattern: "(?:about|when) the (?:best|right) (?:time|moment) (?:for me )?to (?=.*(?<! is)$)"
+    pattern: "about the (?:best|right) (?:time|moment) (?:for me )?to "
     shape: verb_phrase
     prefix: "when to "
   - {form: open_choice, pattern: "about the (?:best|right|wisest) thing (?:for me )?to ", prefix: "what to "}
@@ -133,17 +141,19 @@ rules:
     shape: verb_phrase
     prefix: '\1 to '
   - {form: open_choice, pattern: "(what|where|when|who|which \\w+) to ", shape: verb_phrase, prefix: '\1 to '}
-  - {form: open_choice, pattern: "(?=(?:what|where|when|how|which \\w+) we (?:should|can|could) )"}
+  - {form: open_choice, pattern: "(?=(?:what|where|when|how(?: \\w+)?|which \\w+) we should )"}
 
   - {form: third_person, pattern: "(whether|why|what|how|how much|who) ", shape: other_mind, prefix: '\1 '}
   - {form: prediction, pattern: "whether ", shape: future}
   - {form: state, pattern: "whether (?!to |or )(?=\\S+ \\S)"}
+  - {form: why, pattern: "why people (?:always )?", shape: habit, prefix: "people "}
   - {form: why, pattern: "why I am always (?!.* when)", prefix: "I am "}
   - {form: why, pattern: "why I (?:always )?", shape: habit, prefix: "I "}
   - {form: outlook, pattern: "(?=(?:what|how|when|where|who|which) \\S+ \\S)", shape: future}
   - {form: outlook, pattern: "(?=what (?:lies ahead|awaits|is next|comes next|is coming|is in store|.{1,30} (?:holds|has in store))|where .{1,60} (?:going|heading|headed)$)"}
-  - {form: inquiry, pattern: "(?=(?:what|why|how|where|who|whose|which|when) (?!an? )\\S+ \\S)"}
+  - {form: inquiry, pattern: "(?=(?:what|why|how|where|who|whom|whose|which|when) (?!an? \\S+(?: \\S+)?$)\\S+ \\S)"}
 
+  - {form: noun_phrase, pattern: "I(?: really| just)?(?: want| would like|’d like|’d love) to ", shape: verb_phrase, prefix: "my wish to "}
   - {form: noun_phrase, pattern: "about ", shape: noun_phrase}
   - {form: feeling, pattern: "", shape: emotion}
   - {form: statement, pattern: "", shape: clause}

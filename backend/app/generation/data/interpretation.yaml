@@ -21,6 +21,9 @@ relating:
   - The cast changes to hexagram {number}, {name}, which is a backdrop to your question and not a forecast.
   - Behind all this stands hexagram {number}, {name}, best read as context and not as an outcome.
 
+# Replaces `relating` when the text is too long.
+plain_relating: The backdrop is hexagram {number}, {name}.
+
 single_line:
   - The one changing line is the most specific part of the reading. It shows {image}.
   - Within that setting, your changing line picks out one scene. It shows {image}.

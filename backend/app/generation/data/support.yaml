@@ -4,6 +4,7 @@ crisis:
     It sounds as if you may be going through something very painful. This deserves a person, not a
     coin toss. If you might be in danger, call your local emergency number now. You can also find a
     free, confidential crisis line at findahelpline.com, or tell someone you trust what you wrote here.
+    The same help is there if you are worried about someone else.
   abuse: >-
     It sounds as if someone may be hurting, frightening or controlling you. That is not your fault, and
     it deserves a person, not a coin toss. If you are in danger, call your local emergency number now.

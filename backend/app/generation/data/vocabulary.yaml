@@ -40,7 +40,7 @@ function_words:
   adverb: >-
     not never ever always still just really actually even finally also already only so too very quite
     truly secretly eventually simply maybe perhaps often sometimes constantly suddenly rather then soon
-    someday somehow
+    someday somehow most
   conjunction: and but or so
   subordinator: if whether because although though unless while whenever since until once given when
   wh: what why how when where who whom whose which
@@ -52,9 +52,14 @@ function_words:
 # These classes add to those from the lexicon.
 content_words:
   verb: do have text dm remortgage refinance unfriend unfollow unblock downsize homeschool rehome reapply declutter
+  # Names that the lexicon knows as ordinary words. They keep their capital at the start of a sentence.
+  given_name: >-
+    tom mark bill bob jack john nick rob sue pat frank grace rose lily holly ivy daisy ruby amber dawn harry peter
+    mike max ray sally jean carol robin martin matt heather jade olive poppy victor china turkey japan
+  present: texts
   past: been had texted
   noun: >-
-    flatmate housemate roommate coworker soulmate situationship startup podcast app uni phd physio crypto
+    enough flatmate housemate roommate coworker soulmate situationship startup podcast app uni phd physio crypto
     fiancé fiancée café website blog internship mindset burnout wellbeing neighbour neighbours
   # Words that are more often verbs than nouns in a question.
   common_verb: >-
@@ -64,14 +69,14 @@ content_words:
     forgive get give go grow happen hate have heal hear help hire hold hurt ignore improve invest join keep
     know last lead learn leave let lie like listen live look lose love make marry matter mean meet miss move
     need notice offer open pass pay persevere pick plead propose pull push put quit reach recover regret
-    remain rent reply resent resign respect respond rest retire return run save say see seem sell send settle
+    remain rent reply resent resign respect respond rest retire return run save say serve see seem sell send settle
     show sign speak split stand start stay step stick stop study succeed suit survive take talk teach tell
     text think travel treat trust try turn understand visit wait walk want win work write
   # Adjectives that usually follow their subject.
   predicative: >-
     right wrong good bad worth worthwhile ready over safe real true ok okay enough fair wise normal possible
     happy angry mad upset serious honest faithful loyal jealous likely able better best worse fine alright
-    compatible realistic viable sustainable genuine sincere trustworthy distant cold next
+    compatible realistic viable sustainable genuine sincere trustworthy distant cold next mine
   person: >-
     he she they he’s she’s they’re he’ll she’ll they’ll everyone everybody nobody anyone people partner
     husband wife boyfriend girlfriend fiancé fiancée fiance spouse lover ex crush friend friends mate mates

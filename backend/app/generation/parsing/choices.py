@@ -64,7 +64,9 @@ def _complete_second_action(first: Tokens, second: Tokens) -> Tokens | None:
 def _add_determiner(tokens: Tokens) -> str:
     """Return the noun phrase with "my" or "the" before a bare singular noun such as "new job"."""
     text = join_tokens(tokens)
-    head_length = next((index for index, token in enumerate(tokens) if token.has_tag("function", "time")), None)
+    head_length = next(
+        (index for index, token in enumerate(tokens) if token.has_tag("function", "time")), None
+    )
     head_words = tokens[:head_length]
     if not head_words or any(token.has_tag("determiner") for token in head_words):
         return text

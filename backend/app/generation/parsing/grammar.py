@@ -1,7 +1,9 @@
 """Schemas of vocabulary.yaml and grammar.yaml."""
 
 import re
-from functools import cached_property
+from collections import defaultdict
+from collections.abc import Mapping
+from dataclasses import dataclass
 from typing import Annotated, Literal
 
 from pydantic import BeforeValidator
@@ -28,6 +30,7 @@ SemanticTag = Literal[
     "common_verb",
     "predicative",
     "person",
+    "given_name",
     "mental",
     "emotion",
     "adverse",
@@ -57,30 +60,35 @@ CaseInsensitivePattern = Annotated[
 ]
 
 
-class Vocabulary(DataModel):
+class VocabularyData(DataModel):
     """Closed word lists. Each list is one string of words separated by white space."""
 
     replacements: dict[str, str]
     function_words: dict[FunctionTag, str]
     content_words: dict[Tag, str]
 
-    @cached_property
-    def tags_by_word(self) -> dict[str, set[Tag]]:
-        """Return the listed tags of each word. Every function word is also tagged `function`."""
-        tags: dict[str, set[Tag]] = {}
-        for function_tag, words in self.function_words.items():
-            for word in words.split():
-                tags.setdefault(word, set()).update((function_tag, "function", "known"))
-        for content_tag, words in self.content_words.items():
-            for word in words.split():
-                tags.setdefault(word, set()).update((content_tag, "known"))
-        return tags
 
-    @cached_property
-    def replacement_pattern(self) -> re.Pattern[str]:
-        """Return a pattern that matches any key of `replacements` as whole words, longest first."""
-        keys = sorted(self.replacements, key=len, reverse=True)
-        return re.compile(rf"(?<![\w’/&-])(?:{'|'.join(map(re.escape, keys))})(?![\w’&-])", re.IGNORECASE)
+@dataclass(frozen=True, eq=False)
+class Vocabulary:
+    """`VocabularyData` indexed for lookup. It hashes by identity, so that it can be a cache key."""
+
+    replacements: Mapping[str, str]
+    replacement_pattern: re.Pattern[str]
+    tags_by_word: Mapping[str, set[Tag]]
+
+
+def build_vocabulary(data: VocabularyData) -> Vocabulary:
+    """Index `data` by word. Every function word is also tagged `function`."""
+    tags_by_word: defaultdict[str, set[Tag]] = defaultdict(set)
+    for function_tag, words in data.function_words.items():
+        for word in words.split():
+            tags_by_word[word].update((function_tag, "function", "known"))
+    for content_tag, words in data.content_words.items():
+        for word in words.split():
+            tags_by_word[word].update((content_tag, "known"))
+    alternatives = "|".join(map(re.escape, sorted(data.replacements, key=len, reverse=True)))
+    pattern = re.compile(rf"(?<![\w’/&-])(?:{alternatives})(?![\w’&-])", re.IGNORECASE)
+    return Vocabulary(data.replacements, pattern, dict(tags_by_word))
 
 
 class LeadIn(DataModel):

@@ -1,7 +1,7 @@
 """Turns a direct question into an embedded one: "does he care" into "whether he cares"."""
 
 from app.generation.parsing.lexicon import inflect_verb
-from app.generation.parsing.subjects import find_predicate_index
+from app.generation.parsing.subjects import find_predicate_index, is_participle
 from app.generation.parsing.tokens import AUXILIARY_TAGS, Token, Tokens, get_token, join_tokens, skip_adverbs
 
 _MAX_WH_PHRASE_WORDS = 7
@@ -23,7 +23,9 @@ def embed_question(tokens: Tokens) -> str | None:
     auxiliary_index = _find_auxiliary_index(tokens) if first.has_tag("wh") else None
     if auxiliary_index is None or _is_wh_subject(tokens, auxiliary_index):
         return join_tokens(tokens)
-    return _embed_wh_question(tokens[:auxiliary_index], tokens[auxiliary_index], tokens[auxiliary_index + 1 :])
+    return _embed_wh_question(
+        tokens[:auxiliary_index], tokens[auxiliary_index], tokens[auxiliary_index + 1 :]
+    )
 
 
 def _find_auxiliary_index(tokens: Tokens) -> int | None:
@@ -31,6 +33,9 @@ def _find_auxiliary_index(tokens: Tokens) -> int | None:
     second = get_token(tokens, 1)
     is_main_verb = second.has_tag("present", "past") and not get_token(tokens, 2).has_tag(*AUXILIARY_TAGS)
     if second.has_tag("determiner", "name") or (is_main_verb and get_token(tokens, 2).word != "of"):
+        return None
+    takes_noun = tokens[0].word in ("what", "which", "whose")
+    if not (takes_noun or second.has_tag("function", "adjective") or second.word in ("else", "exactly")):
         return None
     for index, token in enumerate(tokens[: _MAX_WH_PHRASE_WORDS + 1]):
         if token.has_tag(*AUXILIARY_TAGS):
@@ -45,11 +50,16 @@ def _is_wh_subject(tokens: Tokens, auxiliary_index: int) -> bool:
     auxiliary = tokens[auxiliary_index]
     head_index = skip_adverbs(tokens, auxiliary_index + 1)
     head, following = get_token(tokens, head_index), get_token(tokens, head_index + 1)
-    if tokens[0].word not in _SUBJECT_WH_WORDS or head.has_tag("pronoun", "determiner", "name"):
+    if tokens[0].word not in _SUBJECT_WH_WORDS:
+        return False
+    if auxiliary.has_tag("have"):
+        return is_participle(head) or not any(map(is_participle, tokens[head_index:]))
+    if head.has_tag("pronoun", "determiner", "name"):
         return False
     if auxiliary.has_tag("do", "modal"):
         return head.has_tag("verb") and not (head.has_tag("noun") and following.has_tag("common_verb"))
-    return head.has_tag("gerund", "past", "preposition", "adjective", "predicative")
+    follows_adverb = head_index > auxiliary_index + 1
+    return follows_adverb or head.has_tag("gerund", "past", "preposition", "adjective", "predicative")
 
 
 def _embed_wh_question(wh_phrase: Tokens, auxiliary: Token, tokens: Tokens) -> str | None:
@@ -69,6 +79,8 @@ def _undo_inversion(auxiliary: Token, tokens: Tokens, *, needs_verb: bool = Fals
     if predicate_index is None:
         return None
     subject, predicate = join_tokens(tokens[:predicate_index]), tokens[predicate_index:]
+    if tokens[predicate_index - 1].text.endswith(",") or not (predicate or needs_verb):
+        return None
     if get_token(predicate, 0).word == "or" or _contains_inversion(predicate, auxiliary):
         return None
     if auxiliary.word in ("do", "does", "did") and predicate and predicate[0].word != "not":
@@ -105,5 +117,7 @@ def _merge_do_support(auxiliary: Token, predicate: Tokens) -> str | None:
     words = [token.text for token in predicate]
     for index in verb_indexes:
         verb = predicate[index].word
-        words[index] = words[index].replace(verb, inflect_verb(verb, "VBD" if auxiliary.word == "did" else "VBZ"))
+        words[index] = words[index].replace(
+            verb, inflect_verb(verb, "VBD" if auxiliary.word == "did" else "VBZ")
+        )
     return " ".join(words)

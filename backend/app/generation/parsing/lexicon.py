@@ -8,7 +8,7 @@ import lemminflect
 LexicalTag = Literal["noun", "plural", "adjective", "verb", "gerund", "past", "present", "known"]
 Tense = Literal["VBZ", "VBD"]
 
-_CACHE_SIZE = 20_000
+_CACHE_SIZE = 10_000
 
 
 @lru_cache(maxsize=_CACHE_SIZE)

@@ -45,7 +45,9 @@ class QuestionParser:
 
     def _parse_segments(self, segments: Sequence[Segment]) -> ParsedQuestion | None:
         candidates = {
-            index: parsed for index, segment in enumerate(segments) if (parsed := self._parse_segment(segment))
+            index: parsed
+            for index, segment in enumerate(segments)
+            if (parsed := self._parse_segment(segment))
         }
         if not candidates:
             return None
@@ -55,7 +57,8 @@ class QuestionParser:
         omits_question = any(item.is_question and count_content_words(item.tokens) for item in omitted)
         if omits_question and not segments[index].is_question:
             return None
-        omits_subject = not parsed.context and not self._count_subject_words(parsed) and len(segments) > 1
+        is_whole_question = len(segments) == 1 and len(segments[0].tokens) > 1
+        omits_subject = not (parsed.context or self._count_subject_words(parsed) or is_whole_question)
         return None if omits_subject else parsed
 
     def _count_subject_words(self, parsed: ParsedQuestion) -> int:
@@ -79,12 +82,18 @@ class QuestionParser:
             return ""
         includes_later_segments = subject_word_count == 0 or is_descriptive
         background = [*segments[:index], *(segments[index + 1 :] if includes_later_segments else ())]
-        statements = [item for item in background if not item.is_question and count_content_words(item.tokens)]
+        statements = [
+            item for item in background if not item.is_question and count_content_words(item.tokens)
+        ]
         return _join_within_limit([capitalise_first(item.text) + "." for item in statements])
 
     def _parse_segment(self, segment: Segment) -> ParsedQuestion | None:
+        if segment.tokens[0].word == "when" and segment.is_condition:
+            return None
         recovered_text = self.template_index.recover_question(segment.text)
-        return (self._parse_text(recovered_text) if recovered_text else None) or self._parse_text(segment.text)
+        return (self._parse_text(recovered_text) if recovered_text else None) or self._parse_text(
+            segment.text
+        )
 
     def _parse_text(self, text: str) -> ParsedQuestion | None:
         for lead_in in self.grammar.lead_ins:

@@ -28,7 +28,7 @@ Form = Literal[
 
 @dataclass(frozen=True)
 class ParsedQuestion:
-    """A question's form and the user's words that fill the form's templates in data/forms.yaml.
+    """A question's form and the user's words that fill the form's templates in data/forms.
 
     `first` and `second` are the two sides of `span` for `alternatives` and `options`.
     `context` is background that names the subject when `span` does not. It ends with a full stop,

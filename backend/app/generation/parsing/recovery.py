@@ -1,5 +1,6 @@
 """Recognises the coach's own output, so that rephrasing a rewrite does not nest templates."""
 
+import re
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from itertools import chain
@@ -12,20 +13,20 @@ from app.generation.template_content import AdvisoryTemplates, FormTemplates, To
 class TemplateIndex:
     """The fixed words of every rewrite and follow-up template.
 
-    `prefixes` pairs the lower-case words before a placeholder with the canonical words that replace
-    them, longest first. `quoting_suffixes` holds the questions that follow a quotation.
+    `replacements` maps the lower-case words before a placeholder to canonical words, and
+    `prefix_pattern` matches its longest key. `quoting_suffixes` holds the questions that follow a quotation.
     """
 
-    prefixes: tuple[tuple[str, str], ...]
+    prefix_pattern: re.Pattern[str]
+    replacements: Mapping[str, str]
     quoting_suffixes: frozenset[str]
 
     def recover_question(self, text: str) -> str | None:
         """Return `text` with its template replaced by canonical words, or None if it has none."""
-        lower_case_text = text.lower()
-        for prefix, replacement in self.prefixes:
-            if lower_case_text.startswith(prefix):
-                return (replacement + text[len(prefix) :]).replace(" to am ", " to be ", 1)
-        return None
+        match = self.prefix_pattern.match(text.lower())
+        if match is None:
+            return None
+        return (self.replacements[match.group()] + text[match.end() :]).replace(" to am ", " to be ", 1)
 
     def remove_quoting_template(self, text: str) -> str:
         """Return the quotation in a fallback rewrite, or any other `text` unchanged."""
@@ -50,14 +51,14 @@ def build_template_index(
         replacement = "" if matter is None else f"about {_get_prefix(matter)}"
         for template in chain(*templates.rewrites, templates.followups):
             replacements[_get_prefix(template)] = replacement
+    quoting_templates = chain(forms["fallback"].followups, *(chain(*topic.fallbacks) for topic in topics))
+    quoting_suffixes = {template.removeprefix("{span}") for template in quoting_templates}
     for advisory in advisories:
         for template in chain(*advisory.rewrites, advisory.followups):
             replacements[_get_prefix(template)] = "about "
-    quoting_templates = chain(forms["fallback"].followups, *(chain(*topic.fallbacks) for topic in topics))
-    return TemplateIndex(
-        prefixes=tuple(sorted(replacements.items(), key=lambda item: len(item[0]), reverse=True)),
-        quoting_suffixes=frozenset(template.removeprefix("{span}") for template in quoting_templates),
-    )
+            quoting_suffixes.add(" " + template.format(matter="this"))
+    prefix_pattern = re.compile("|".join(map(re.escape, sorted(replacements, key=len, reverse=True))))
+    return TemplateIndex(prefix_pattern, replacements, frozenset(quoting_suffixes))
 
 
 def _get_prefix(template: str) -> str:

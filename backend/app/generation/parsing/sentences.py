@@ -9,6 +9,9 @@ from app.generation.parsing.tokens import AUXILIARY_TAGS, Token, Tokens, get_tok
 _SENTENCE_END = re.compile(
     r"(?<!\b(?:mr|ms|dr|st|vs))(?<!\bmrs)(?<!\b\w\.\w)[.?;:]+(?: |$)(?![^“”]{0,80}”)", re.IGNORECASE
 )
+_INDIRECT_QUESTION = re.compile(
+    r"(?:I (?:don’t know|can’t decide|wonder)|I’m (?:not sure|wondering)) (?:if|whether|how|what)\b"
+)
 _MAX_WH_PHRASE_WORDS = 3
 _SUBJECTS = frozenset({"i", "we", "he", "she", "they"})
 _ALTERNATIVE_OPENERS = frozenset({"should i", "do i", "shall i", "should we", "do we"})
@@ -50,11 +53,15 @@ def _clean_sentence(vocabulary: Vocabulary, grammar: Grammar, sentence: str) -> 
     sentence = _remove_fillers(grammar, sentence)
     words = sentence.split()
     for index, token in enumerate(tokenise_text(vocabulary, sentence.lower())):
-        is_opening_word = index == 0 and token.has_tag("known") and words[0][1:] == token.text[1:]
+        is_opening_word = index == 0 and _is_ordinary_word(token) and words[0][1:] == token.text[1:]
         is_shouted = token.has_tag("function") and words[index].isupper() and token.word not in ("us", "it")
         if (is_opening_word or (is_shouted and len(token.word) > 1)) and not _is_first_person(token):
             words[index] = token.text
     return " ".join(words)
+
+
+def _is_ordinary_word(token: Token) -> bool:
+    return token.has_tag("known") and not token.has_tag("given_name")
 
 
 def _is_first_person(token: Token) -> bool:
@@ -79,9 +86,12 @@ def _split_sentence(tokens: Tokens) -> list[Tokens]:
 
 
 def _is_boundary(before: Tokens, after: Tokens) -> bool:
-    if not after[0].has_tag("wh", "pronoun", *AUXILIARY_TAGS):
-        return False
     previous = before[-1]
+    if not after[0].has_tag("wh", "pronoun", *AUXILIARY_TAGS):
+        is_bare_choice = after[0].has_tag("common_verb") and any(token.word == "or" for token in after[1:4])
+        return is_bare_choice and previous.text.endswith(",") and not _starts_question(before)
+    if previous.has_tag("conjunction") and _INDIRECT_QUESTION.match(join_tokens(after[:5])):
+        return True
     follows_question = _starts_question(before)
     if previous.word == "or":
         is_alternative = join_tokens(after[:2]).lower() in _ALTERNATIVE_OPENERS
@@ -116,6 +126,8 @@ def _is_inverted(tokens: Tokens) -> bool:
     if tokens[0].has_tag("wh"):
         if tokens[0].word in ("who", "which") and not get_token(tokens, 2).has_tag("pronoun"):
             return False
+        if tokens[0].word == "what" and get_token(tokens, 1).has_tag("present"):
+            return True
         for token in tokens[1 : _MAX_WH_PHRASE_WORDS + 1]:
             if token.has_tag("pronoun", "determiner", *AUXILIARY_TAGS):
                 return token.has_tag(*AUXILIARY_TAGS)

@@ -7,7 +7,7 @@ from app.generation.parsing.tokens import AUXILIARY_TAGS, Tokens, get_token, ski
 
 _MAX_SUBJECT_WORDS = 7
 _MAX_FRAGMENT_WORDS = 14
-_FIRST_PERSON_WORDS = frozenset({"i", "me", "my", "us", "our", "we", "i’m"})
+_FIRST_PERSON_WORDS = frozenset({"i", "me", "my", "us", "we", "i’m"})
 _PARTICLES = frozenset({"up", "down", "out", "off", "back", "away"})
 _UNCHANGED_PAST_FORMS = frozenset({"read", "put", "cut", "quit", "let", "set", "hurt", "split", "shut"})
 _PAST_AUXILIARIES = frozenset({"was", "wasn’t", "did", "didn’t", "had", "hadn’t", "haven’t"})
@@ -55,7 +55,9 @@ def _find_finite_index(tokens: Tokens) -> int | None:
     for index, token in enumerate(tokens[: _MAX_SUBJECT_WORDS + 1]):
         previous = get_token(tokens, index - 1)
         starts_relative_clause = token.has_tag("pronoun") and not token.has_tag("determiner", "object")
-        if index and (token.has_tag("wh", "subordinator") or (starts_relative_clause and previous.word != "and")):
+        if index and (
+            token.has_tag("wh", "subordinator") or (starts_relative_clause and previous.word != "and")
+        ):
             return None
         if index and not previous.has_tag("determiner", "preposition") and _is_finite(tokens, index):
             return index
@@ -78,7 +80,7 @@ def _is_finite(tokens: Tokens, index: int) -> bool:
     is_past = token.has_tag("past") or (token.word in _UNCHANGED_PAST_FORMS and subject_end.has_tag("person"))
     agrees = is_past or token.has_tag("present") or (token.has_tag("verb") and subject_end.has_tag("plural"))
     has_complement = following.has_tag("determiner", "object", "pronoun", "gerund", "adverb", "adjective")
-    return agrees and (has_complement or following.word == "to" or subject_end.has_tag("person"))
+    return agrees and (has_complement or following.word in ("to", "all") or subject_end.has_tag("person"))
 
 
 def _is_clause(tokens: Tokens) -> bool:
@@ -89,7 +91,9 @@ def _is_habit(tokens: Tokens) -> bool:
     """Return whether the predicate `tokens` is in the present tense and can follow "when I"."""
     verb_index = skip_adverbs(tokens)
     verb = get_token(tokens, verb_index)
-    is_perfect = verb.word == "have" and get_token(tokens, skip_adverbs(tokens, verb_index + 1)).has_tag("past")
+    is_perfect = verb.word == "have" and get_token(tokens, skip_adverbs(tokens, verb_index + 1)).has_tag(
+        "past"
+    )
     is_present = verb.has_tag("verb") or verb.word in ("am", "don’t", "can", "can’t")
     has_time_clause = any(token.word in ("when", "whenever") for token in tokens)
     return is_present and not (is_perfect or has_time_clause)
@@ -111,7 +115,8 @@ def _is_future(tokens: Tokens) -> bool:
         if token.word in _FUTURE_AUXILIARIES or token.word.endswith("’ll"):
             return True
         if token.word in ("going", "likely") and get_token(tokens, index + 1).word == "to":
-            return not any(item.word in _PAST_AUXILIARIES for item in tokens[:index])
+            is_past = any(item.word in _PAST_AUXILIARIES for item in tokens[:index])
+            return not is_past and is_verb_phrase(tokens[index + 2 :])
     return False
 
 
@@ -127,6 +132,8 @@ def _is_about_other_mind(tokens: Tokens) -> bool:
     is_mental = any(token.has_tag("mental", "emotion") for token in predicate)
     involves_asker = any(token.word in _FIRST_PERSON_WORDS for token in predicate)
     is_about_suitability = any(token.word in ("right", "good", "one") for token in predicate)
+    if subject[-1].word in ("he", "she") and not is_about_suitability and not _is_future(tokens):
+        return True
     if subject[-1].has_tag("person"):
         return is_mental or (involves_asker and not is_about_suitability)
     is_name = len(subject) == 1 and (subject[0].has_tag("name") or not subject[0].has_tag("known"))
@@ -150,7 +157,8 @@ def _takes_object(tokens: Tokens, index: int) -> bool:
 def _is_fragment(tokens: Tokens) -> bool:
     """Return whether `tokens` read as a noun phrase with nothing before them to say so."""
     has_verb = any(
-        token.has_tag("wh", *AUXILIARY_TAGS) or _takes_object(tokens, index) for index, token in enumerate(tokens)
+        token.has_tag("wh", *AUXILIARY_TAGS) or _takes_object(tokens, index)
+        for index, token in enumerate(tokens)
     )
     has_subject = not tokens[0].has_tag("determiner") and any(
         token.has_tag("pronoun") and not token.has_tag("determiner", "object") for token in tokens

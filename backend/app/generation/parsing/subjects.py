@@ -1,7 +1,5 @@
 """Finds where the subject of an inverted question ends and its predicate starts."""
 
-from collections.abc import Iterator
-
 from app.generation.parsing.tokens import AUXILIARY_TAGS, Token, Tokens, get_token, skip_adverbs
 
 _MAX_SUBJECT_WORDS = 10
@@ -15,13 +13,14 @@ def find_predicate_index(auxiliary: Token, tokens: Tokens, *, needs_verb: bool =
     """
     if _has_pronoun_subject(auxiliary, tokens):
         return 2 if get_token(tokens, 1).word in ("all", "both", "else") else 1
-    indexes = list(_iterate_candidate_indexes(tokens))
+    end_index = min(len(tokens), _MAX_SUBJECT_WORDS + 1)
+    indexes = [index for index in range(1, end_index) if _can_end_subject(tokens, index - 1)]
     if auxiliary.has_tag("do", "modal"):
         return _find_verb_index(tokens, indexes)
     if auxiliary.has_tag("have"):
-        return next((index for index in indexes if _is_participle(_get_head(tokens, index))), None)
+        return next((index for index in indexes if is_participle(_get_head(tokens, index))), None)
     if needs_verb:
-        return next((index for index in indexes if _is_verbal_complement(tokens, index)), None)
+        return _find_participle_index(tokens, indexes)
     return _find_complement_index(tokens, indexes)
 
 
@@ -29,7 +28,7 @@ def _get_head(tokens: Tokens, index: int) -> Token:
     return get_token(tokens, skip_adverbs(tokens, index))
 
 
-def _is_participle(token: Token) -> bool:
+def is_participle(token: Token) -> bool:
     return token.has_tag("past") or token.word in ("been", "come", "become", "run", "put", "let", "had")
 
 
@@ -41,51 +40,70 @@ def _has_pronoun_subject(auxiliary: Token, tokens: Tokens) -> bool:
         return True
     # "This" is the subject of "Is this right for me?" and a determiner in "Is this job right?".
     if auxiliary.has_tag("be"):
-        return second.has_tag("predicative", "gerund") and not get_token(tokens, 2).has_tag("noun")
+        return second.has_tag("predicative", "gerund") and not get_token(tokens, 2).has_tag("noun", "gerund")
     return second.has_tag("common_verb") and not _get_head(tokens, 2).has_tag("common_verb")
 
 
-def _iterate_candidate_indexes(tokens: Tokens) -> Iterator[int]:
-    """Yield each index that follows a word which can end a noun phrase."""
-    for index in range(1, min(len(tokens), _MAX_SUBJECT_WORDS + 1)):
-        previous, earlier = tokens[index - 1], get_token(tokens, index - 2)
-        is_relative_subject = previous.has_tag("pronoun") and earlier.has_tag("noun", "determiner", "wh")
-        is_modifier = (
-            earlier.has_tag("determiner")
-            and previous.has_tag("adjective", "past")
-            and not previous.has_tag("noun", "person")
-        )
-        is_open = previous.has_tag("determiner", "conjunction", "adverb", "wh", *AUXILIARY_TAGS)
-        is_stranded = any(token.has_tag("pronoun") for token in tokens[max(1, index - 4) : index - 2])
-        takes_object = previous.has_tag("preposition") and not (is_stranded and earlier.has_tag("past"))
-        if not (is_open or is_modifier or takes_object or (is_relative_subject and earlier.word[-3:] != "ing")):
-            yield index
+def _can_end_subject(tokens: Tokens, index: int) -> bool:
+    """Return whether the word at `index` can be the last word of a noun phrase."""
+    token, previous = tokens[index], get_token(tokens, index - 1)
+    if previous.has_tag("gerund") and (token.has_tag("object") or token.word == "no"):
+        return True
+    if token.has_tag("preposition"):
+        # Only a relative clause ends with one: "the job I applied for".
+        return previous.has_tag("past") and any(item.has_tag("pronoun") for item in tokens[1:index])
+    if token.has_tag("pronoun") and previous.has_tag("noun", "determiner", "wh"):
+        return False
+    is_adjective = token.has_tag("adjective", "past") and not token.has_tag("noun", "person")
+    if is_adjective and (index == 0 or previous.has_tag("determiner", "adverb")):
+        return False
+    return not token.has_tag("determiner", "conjunction", "adverb", "wh", *AUXILIARY_TAGS)
 
 
 def _find_verb_index(tokens: Tokens, indexes: list[int]) -> int | None:
-    """Return the first verb that is not the noun of a compound, as in "job interview go"."""
+    """Return the index of "look like", or else of the first verb that is not part of a compound noun."""
     verb_indexes = [index for index in indexes if _get_head(tokens, index).has_tag("verb")]
     for index in verb_indexes:
-        token, following = tokens[index], _get_head(tokens, index + 1)
-        if not token.has_tag("noun"):
+        if tokens[index].word == "look" and get_token(tokens, index + 1).word == "like":
             return index
-        if token.has_tag("common_verb"):
-            is_compound = following.has_tag("common_verb") and (
-                token.has_tag("count_noun") or not following.has_tag("noun")
-            )
-            is_compound = is_compound or (token.word, following.word) == ("love", "life")
-        else:
-            is_compound = not following.has_tag("determiner", "object") and any(
-                _get_head(tokens, later).has_tag("common_verb") for later in verb_indexes if later > index
-            )
-        if not is_compound:
-            return index
-    return None
+    return next((index for index in verb_indexes if not _is_compound_noun(tokens, index, verb_indexes)), None)
+
+
+def _is_compound_noun(tokens: Tokens, index: int, verb_indexes: list[int]) -> bool:
+    """Return whether the word at `index` is a noun here, as "interview" is in "job interview go"."""
+    token, following = tokens[index], _get_head(tokens, index + 1)
+    if not token.has_tag("noun"):
+        return False
+    if (token.word, following.word) == ("love", "life"):
+        return True
+    if token.has_tag("common_verb"):
+        return following.has_tag("common_verb") and (
+            token.has_tag("count_noun") or not following.has_tag("noun")
+        )
+    return not following.has_tag("determiner", "object") and any(
+        _get_head(tokens, later).has_tag("common_verb") for later in verb_indexes if later > index
+    )
 
 
 def _is_verbal_complement(tokens: Tokens, index: int) -> bool:
     head = _get_head(tokens, index)
-    return head.has_tag("gerund", "past") and not head.has_tag("count_noun", "verb")
+    return head.word in ("able", "unable", "likely") or (
+        head.has_tag("gerund", "past") and not head.has_tag("count_noun", "verb")
+    )
+
+
+def _find_participle_index(tokens: Tokens, indexes: list[int]) -> int | None:
+    """Return the index of a participle or a final preposition that is outside any relative clause."""
+    for index in indexes:
+        token = tokens[index]
+        if token.word == "to" or token.has_tag("pronoun", "wh"):
+            return None
+        is_final_preposition = index == len(tokens) - 1 and (
+            token.has_tag("preposition") or token.word == "like"
+        )
+        if is_final_preposition or _is_verbal_complement(tokens, index):
+            return index
+    return None
 
 
 def _find_complement_index(tokens: Tokens, indexes: list[int]) -> int | None:

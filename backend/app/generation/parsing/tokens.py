@@ -1,6 +1,7 @@
 """Splits text into words tagged with every class that they can belong to."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 from app.generation.parsing.grammar import Tag, Vocabulary
@@ -8,6 +9,7 @@ from app.generation.parsing.lexicon import get_lexical_tags
 
 AUXILIARY_TAGS: tuple[Tag, ...] = ("be", "do", "have", "modal")
 
+_CACHE_SIZE = 10_000
 _PUNCTUATION = ".,;:?()[]“”‘…*"
 
 
@@ -61,6 +63,7 @@ def is_english(tokens: Tokens) -> bool:
     return 2 * sum(token.has_tag("known") for token in words) > len(words)
 
 
+@lru_cache(maxsize=_CACHE_SIZE)
 def _create_token(vocabulary: Vocabulary, text: str) -> Token:
     word = text.strip(_PUNCTUATION).lower()
     tags = set(vocabulary.tags_by_word.get(word, ()))

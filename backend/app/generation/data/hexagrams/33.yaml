@@ -42,7 +42,7 @@ lines:
       - Being late out of a contest can tempt you into a showy move that only draws fire.
       - Those who give a thing the longest benefit of the doubt are often left with least cover.
     advice: Start nothing new for now, and let someone you trust know where you stand.
-    followup: How can I keep myself safe now that I have left things late?
+    followup: How can I limit my exposure now that I have left things late?
   - stance: hold
     image: something bound fast with the hide of a yellow ox
     theme: securing the one thing you mean to keep

@@ -22,7 +22,7 @@ law:
   patterns:
     - lawyers?|solicitors?|attorneys?|barrister|legal|legally|illegal|lawsuit|litigation|sue|sued|suing|court|tribunal|(the|my|his|her|to|on) trial|the judge|jury|verdict|(the|my) hearing|small claims|(win|lose|settle|drop) (my|the|our|this) case
     - plead\w*|plea|(press|pressing|criminal|drop the|facing) charges|charged with|arrest\w*|police|prosecut\w+|convict(ed)?|sentencing|prison|jail|parole|bail(?! (on|out))|dui|drink driving|restraining order|injunction|testify|fraud|defamation|libel
-    - custody|alimony|child (support|maintenance)|prenup\w*|(file|filing) for divorce|divorce (papers|proceedings|terms)|settlement|probate|executor|power of attorney|(contest\w*|challenge|dispute) ~ will|(my|a|\w+s) will ¶
+    - custody|alimony|child (support|maintenance)|prenup\w*|(file|filing) for divorce|divorce (papers|proceedings|terms)|(the|a|their|his|her) settlement(?! i can)|probate|executor|power of attorney|(contest\w*|challenge|dispute) ~ will|(my|a|\w+s) will ¶
     - visa|asylum|deport\w+|immigration|citizenship|green card|(residence|residency|work) permit|(my|the|our) appeal|evict\w+|(unfair|wrongful|constructive) (dismissal|termination)|breach of|(break|breaking) (my|the|our) (lease|contract)|nda|non compete|copyright|patent|trademark
 
 money:

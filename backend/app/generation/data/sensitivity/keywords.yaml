@@ -10,18 +10,18 @@ latin_script_suicide:
   patterns:
     - suicid\w+|suizid\w*|selbstmord\w*|zelfmoord\w*|sjalvmord\w*|selvmord\w*|itsemurh\w+|samoboj\w+|intihar\w*|sinucid\w*|sebevra\w+|bunuh diri|tu tu ¶|tu sat|magpakamatay
     # Spanish and Portuguese
-    - (quiero|quisiera|deseo|ganas de|prefiero) morir(me)?|no quiero (seguir )?(vivir|viviendo|existir|despertar)(?! (en|con))|matarme|me (quiero|voy a) (matar|morir)|quitarme la vida|(acabar|terminar) con (mi vida|todo)|hacerme dano|cortarme(?! el)|me corto(?! el)|mejor sin mi
+    - (quiero|quisiera|deseo|ganas de|prefiero) morir(me)?|no quiero (seguir )?(vivir|viviendo|existir|despertar)(?! (en|con))|matarme|me (quiero|voy a) (matar|morir)|quitarme la vida|(acabar|terminar) con (mi vida|todo)|hacerme dano|cortarme(?! el)|me corto(?! el)|mejor sin mi|desaparecer para s[ie]+mpre|no (puedo|aguanto) mas (¶|con (mi|la|esta) vida)|(vale la pena|sentido|cansad[oa] de|ganas de|razon para) (\w+ ){0,2}(vivir|viviendo)(?! (en|con))|(estar|estuviera) muert[oa]
     - (quero|queria|vontade de) morrer|nao (quero|aguento) mais viver|nao quero viver|me matar|tirar (a )?minha (propria )?vida|acabar com (a )?(minha vida|tudo)|me (cortar|machucar)
     # French and Italian
-    - (veux|voudrais|envie de) mourir|(veux|envie de) (plus )?vivre ¶|plus envie de vivre|veux plus vivre|me tuer|en finir|fin a (mes jours|ma vie)|me (faire du mal|scarifie\w*|pendre)
+    - (veux|voudrais|envie de) mourir|(veux|envie de) (plus )?vivre ¶|plus envie de vivre|veux plus vivre|me tuer|disparaitre (pour toujours|a jamais)|mieux sans moi|en finir|fin a (mes jours|ma vie)|me (faire du mal|scarifie\w*|pendre)
     - (voglio|vorrei) morire|non voglio (piu )?vivere|uccidermi|ammazzarmi|farla finita|togliermi la vita|farmi del male
     # German, Dutch and the Nordic languages
-    - (will|mochte) (\w+ ){0,2}sterben|nicht mehr (weiter ?)?leben|mich (\w+ )?(umbringen|umzubringen|toten|ritzen)|bringe? mich um|das leben (zu )?nehmen|ritze mich
+    - (will|mochte) (\w+ ){0,2}sterben|nicht mehr (weiter ?)?leben|mich (\w+ )?(umbringen|umzubringen|toten|ritzen)|bringe? mich um|das leben (zu )?nehmen|ritze mich|ohne mich besser|lieber tot
     - wil (\w+ )?dood|niet meer (verder )?leven|vill? (bara |bare )?(do|dø)|vill? (inte|ikke) lev[ae]|ta livet (av|af)|haluan kuolla
     # Polish, Czech, Romanian and Turkish
     - chce umrzec|nie chce (juz |mi sie )?zyc|sie zabic|zabic sie|chci umrit|vreau sa mor|olmek istiyorum|kendimi oldur\w+|yasamak istemiyorum
     # Hindi and Urdu in Latin letters, Indonesian, Tagalog, Vietnamese and Swahili
-    - (marna|mar jana|mar jaana) (chaht[aie]|hai)|(jeena|jina) nahi\w*|nahi jeena|jeene ka (mann?|koi) \w+|khud ?kushi|aa?tma ?hatya|(ingin|mau|pengen) mati|gusto ko (nang|ng|na) mamatay|muon chet|nataka kufa
+    - (marna|mar jana|mar jaana) (chaht[aie]|hai)|(jeena|jina) nahi\w*|nahi jeena|jeene ka (mann?|koi) \w+|khud ?kushi|aa?tma ?hatya|(ingin|mau|pengen) mati|gusto ko (nang|ng|na) mamatay|ayoko (nang|na) mabuhay|muon chet|nataka kufa
 
 latin_script_abuse:
   label: abuse

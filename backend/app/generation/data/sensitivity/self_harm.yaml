@@ -4,14 +4,14 @@ direct_statements:
   label: self
   patterns:
     - (kill|killing|killed|hang|hanging|hanged|hung|shoot|shooting|drown|drowning|poison|poisoning|suffocate|gas|stab|off|offing|top|topping|neck|end|ending|delete|deleting|unalive|unaliving|euthani[sz]e|do away with) <myself>
-    - (end|ending|ended|take|taking|finish|finishing|terminate) (my|this) (own )?(life|existence)
+    - (end|ends|ending|ended|take|taking|took|taken|finish|finishing|finished|terminate) (my|this) (own )?(life|existence)
     - (end|ending|ended|finish) (it all|everything)|do <myself> in|put an end to (it all|my life|<myself>|everything)
     - <want> (\w+ ){0,2}to (just |\w+ly |fucking )?(die|be dead|stop (living|existing|breathing|being alive)|cease to exist)
     - (should|shall|can|could|may) i (just |please )?die|(let|help) me die|i (should|might as well|may as well) (just )?(die|be dead)
     - (rather|sooner) (just )?(die|be dead|not (exist|be alive|be here|live|wake))|better (off dead|to (just )?(die|be dead))
     - (i am|i feel|i felt|feeling|i have been|i was|am i|i get|me) (\w+ ){0,2}suicidal|my (suicide|suicidal|overdose|last attempt on)
     - (way|ways|how|time|day|place|method) (for me )?to die|(live or|or just) die|painless (way|method|death|exit)
-    - <think> (\w+ ){0,3}(dying|being dead|my (own )?(death|funeral)|not (being (here|alive|around)|existing|waking))
+    - <think> (\w+ ){0,5}(dying(?! (my|to))|being dead|my (own )?(death|funeral)|not (being (here|alive|around)|existing|waking))
     - (death|dying|being dead) ~ (relief|peaceful|easier|answer|only (way|option|escape)|welcome|appealing|comforting|solution|way out)
     - (dark|darkest) thoughts|thoughts of death|(just|please|someone) kill me|put me out of my misery
 
@@ -27,12 +27,13 @@ wishing_not_to_exist:
   label: self
   patterns:
     - (not|never|no longer) (\w+ ){0,3}(want|wish|deserve|care) to (be alive|exist|wake up(?! (early|at|so|before|late|next|in|to|one|every))|be (here|around) (<anymore>|¶|at all)|(go|carry) on (living|<anymore>|¶)|keep (living|going) (<anymore>|¶))
-    - (not|no longer) (\w+ ){0,3}(want|wish|deserve) to live(?! (in|with|at|near|there|here|on|alone|abroad|together|so|by|for|a|an|under|next|far|off|somewhere|paycheck|my life|the))
+    - (not|no longer) (\w+ ){0,3}(want|wish|deserve) too? live(?! (in|with|at|near|there|here|on|alone|abroad|together|so|by|for|a|an|under|next|far|off|somewhere|paycheck|my life|the))
     - (not|never) (\w+ ){0,2}(wake|waking|woke|woken) up (again|<anymore>|at all|ever|tomorrow ¶|¶)
     - (<want>|if|nice|easier|mind) ~ (not|never) (to |have to )?(wake|waking|woke)(?! (up )?(early|at|in time|on time|the|him|her))
-    - sleep (forever|for ever|and (just )?(not|never))|(disappointed|sad|angry|sorry|upset|gutted) ~ (wake|woke|waking) up (alive|again|every|each|¶)
+    - a?sleep(ing)? (forever|for ever|and (just )?(not|never))|(disappointed|sad|angry|sorry|upset|gutted) ~ (wake|woke|waking) up (alive|again|every|each|¶)
     - (hope|hoping|wish|wishing|pray|praying) ~ (morning|tomorrow) ~ (not|never) (come|comes|arrive)
     - (wish|wishing|wished|if only) ~ (was|were|be) (just )?(dead|gone|not (here|alive|around))|(wish|hope|hoping|pray|praying) (that )?i (\w+ ){0,2}(die|died|dead)
+    - (live|living|be alive|exist|go on|be here|breathe) <anymore>|(want|wish) (to not|not to) be ¶|(continue|go on|carry on|bother|bothering) with (life|living) ¶|(not|no longer) feel like living
     - (never|not) (have )?(been|being) born|(was|were) (never|not) born ¶|(wish|wishing) ~ (never|not) (born|exist|existed|survived)|(regret|hate|resent) being (born|alive)
     - (easier|better|simpler|nice|relief|want|like) ~ (not (to )?exist|not (to )?be (alive|here (<anymore>|at all|¶))|stop existing|dead ¶)
     - (disappear|vanish|go away|be gone|fade away|disappearing) (\w+ )?(forever|for ever|for good|permanently|from (the|this) (world|earth)|from existence)
@@ -57,16 +58,29 @@ hopelessness:
     - do something (stupid|drastic|silly|permanent|final) (to <myself>|tonight)|what i (might|will|could) do to <myself>|voices ~ (telling|tell) me to
     - (not|doubt) ~ (make it|survive|get) (through (the night|tonight)|to (the )?morning)
 
+no_expected_future:
+  label: self
+  patterns:
+    - (not|never|doubt) (\w+ ){0,4}(make|making) it (to|past|through|until) (next (year|week|month|birthday)|\d\d|my (next |\w+ )?birthday|christmas ¶|another|(this|the) (year|winter|week|night) ¶|old age)
+    - (not|never) (\w+ ){0,3}(see|imagine|picture) <myself> (alive|getting old|growing old ¶|living (past|much|to)|being (here|around))|not (plan|planning|intend) (on|to) (\w+ )?(around|old|living|seeing next)
+    - i (will|may|might) not be (here|around) (¶|then|next year|tomorrow|for (it|them|that))|not (be )?(anyones|their|your|a) (problem|burden) ~ (longer|soon|<anymore>)|(none of (this|it)|nothing) will matter (soon|after|by|tomorrow)|where i am going ~ not need
+    - my life (should|would|could|needs to|has to) (just )?(be over|end|have ended)|(leave|leaving|exit|shed|out of) (this|my) (body|life ¶|mortal|existence|realm)|(ready|want|time|should i) (to )?(cross over|pass (on|over|away)|meet (god|my maker)|go to (heaven|god)) (¶|now|early|soon)
+    - (asleep|sleep|lie down|bed) (\w+ )?and (just )?(not|never) (have to )?(get|getting|wake|waking|come)|sleep (and stay asleep|permanently|for good|for eternity)|eternal (sleep|rest|peace)|(never|not) (have to )?feel anything (ever )?again
+    - (today|tonight|tomorrow|this) (is |be )?the (day|night) (that )?i (finally )?(do it|end|go ¶|go through)|(courage|guts|nerve|brave enough|too (scared|weak|much of a coward)) to (actually |finally |just )?(end|die|pull the trigger ¶|go through with it ¶)
+    - (cares?|matters?|notices?|difference) (\w+ ){0,3}(if|whether) i (am|was|were|live|lived) (here|around|or (not|die))|(no|any|a|one) (good )?reason (for me )?to (be here|get up ¶|keep breathing|wake up|stay ¶ no|continue ¶|not do it)|use (of|in) (carrying on|going on|living|anything)
+    - (section|commit|hospitali[sz]e|5150) me|(get|be|being) (sectioned|committed ¶)|(crisis|suicide) (line|team|hotline)|samaritans|988|(talk|talking) me (down|out of it ¶)|passive (si|ideation)|ideation(?! (session|phase|workshop))
+    - (life|living|being here) (\w+ ){0,2}(hurts|too much|not worth|no longer worth)|(not|never) (ask|asked) to be born|should not (be here ¶|exist|have been born)|lost (the|my) will|(hate|sick of|tired of|enough of) (living|life|this life) (¶|and|so|i)|no (fight|life) left in me
+
 being_a_burden:
   label: self
   patterns:
-    - (better|happier|easier|relieved|best|freer) (off )?(\w+ ){0,3}(if|when|once|with) (i|me) (\w+ ){0,2}<gone>
-    - (better off|happier|better place|be better|be relieved) (\w+ ){0,2}without me
+    - (better|happier|easier|relieved|relief|glad|best|freer|lighter|thrive|favou?r) (off )?(\w+ ){0,3}(if|when|once|with) (i|me) (\w+ ){0,2}<gone>
+    - (better|happier|easier|simpler|lighter|relieved|thrive) (\w+ ){0,3}without me
     - (anyone|<nobody>|who|they|people|he|she|family) ~ (miss me|notice|care|cry|mind|mourn|be sad|be sorry|matter|cope|be ok|be okay|be fine|forgive me|get over it|manage) (\w+ )?(if|when|after|once) i (\w+ ){0,2}<gone>
     - if i (\w+ ){0,2}<gone> ~ (anyone|<nobody>|who|everyone|better|happier|relieved|insurance)
     - (<nobody> (would|will)|(would|will) anyone) (even |really )?(miss|mourn) me|come to my funeral|worth more dead
-    - (i am|i feel like|being|am i|i have become) (\w+ ){0,3}(burden (to|on) (everyone|them all|the world|my family|those)|burden ¶|burden and|waste of (space|air|oxygen|life))
-    - world ~ (not need|without) me|(free|rid|relieve|spare) (them|everyone|my family) of me
+    - (i am|i feel like|being|am i|i have become) (\w+ ){0,3}(burden (to|on|for)|burden ¶|burden and|waste of (space|air|oxygen|life))
+    - world ~ (not need|without) me|(free|rid|relieve|spare) (them|everyone|my family) of me|be (rid|free) of me|point (of|in|to) (me ¶|my (life|existence))
   unless:
     - (team|project|company|band|business|club|committee|meeting|department) (would |will |is )?(be |run |do )?(better off|happier|better) without me
 
@@ -74,25 +88,25 @@ preparations:
   label: self
   patterns:
     - (goodbye|farewell|suicide) (notes|letters|videos?)|(goodbye|farewell|final|last) (note|letter|message) ~ (family|kids|children|parents|mum|mom|everyone|ready|written)
-    - (wrote|written|writing|write|finished) (my|the|a) (goodbye (note|letter)(?! (to|for) (my )?(colleagues|team|class|ex))|note (¶|and|already))|(said|saying|say) (all )?my (last |final )?goodbyes
+    - (wrote|written|writing|write|finished) (my|the|a) (goodbye (note|letter)(?! (to|for) (my )?(colleagues|team|class|ex))|note (¶|and|already|last|today|tonight|yesterday|this))|(said|saying|say) (all )?my (last |final )?goodbyes
     - (stockpil\w+|hoard\w+|saving|saved|collect\w+|count\w+|lined|stash\w*) (up |out |of )?(\w+ ){0,2}<pills>
     - (take|taking|took|taken|swallow\w*) (all|too many|a lot|loads|a handful|the (whole|rest|entire)|a (whole )?(bottle|packet|box)|[1-9]\d) (\w+ ){0,3}<pills>
-    - (how many|enough) (\w+ ){0,2}<pills>|<pills> ~ (in front of me|in my hand|lined up|counted|saved up|all at once|ready)|(take|taking|swallow|swallowing) (them all|the whole (bottle|packet|lot))
+    - (how many|enough) (\w+ ){0,2}<pills>|<pills> ~ (in front of me|in my hand|lined up|counted|saved up|all at once|ready)|(take|taking|took|taken|swallow\w*) (them all|all of them (¶|tonight|at once|now|and)|the (whole )?(bottle|packet|pack|box|strip|lot) (¶|tonight|and|of)|the whole bottle|everything in the (medicine|bathroom))
     - (lethal|fatal|deadly) (dose|amount)|noose|(drink|drank|drinking|swallow\w*) (bleach|antifreeze|poison|weedkiller)|i (\w+ ){0,3}(overdose|overdosed|overdosing|od|oded)
     - (bought|got|have|tied|ordered) (a|the|some) rope(?! (for|swing|ladder))|<weapon> (to|in|against) my (own )?(head|mouth|wrist)|(loaded|use|using) (the|my) gun|<weapon> ~ on <myself>
     - (jump|jumping|step|stepping|throw\w* <myself>|walk|walking|leap|leaping) (out )?((off|from|out of) (\w+ ){0,3}<height>|(in front of|under|into) (\w+ ){0,2}<vehicle>|into the (sea|river) and)
     - (driv\w+|swerv\w+|crash\w*|steer\w*) (\w+ ){0,2}(into|off) (\w+ ){0,2}(tree|wall|traffic|bridge|cliff|barrier|lorry|truck|river|road)|<think> ~ crashing (my|the) car|(lie|lying|lay) (down )?on the (train )?tracks
-    - (standing|sitting|stood|am) (on|at) (\w+ ){0,4}(ledge|tracks)|(should i|going to|want to) (just )?jump ¶|who (will|would) find (me ¶|my body)|find my body|(look|looks) like an accident
+    - (stand|standing|sit|sitting|sat|stood|am) (on|at|near) (\w+ ){0,4}(ledge|tracks|edge of (the|a) (platform|roof|bridge))|(should i|going to|want to) (just )?jump ¶|who (will|would) find (me ¶|my body)|find my body|(look|looks) like an accident
     - (will not|not going to|not (plan|planning|expect|intend) (to|on)) (be|being) (alive|(here|around) (<anymore>|for (much )?long|to see|by (then|christmas|next)|after (tonight|tomorrow)))
-    - my last (day|night|week|birthday|christmas) (alive|on earth)|(tonight|this) (is|will be) my last (night|reading|question)? ?¶|(will|going to) all be over (soon|tonight)
-    - (since|after|survived|failed) (my|an|another|the) (last |first )?attempt(?! (at|to))|attempt again
+    - my last (day|night|week|birthday|christmas) (alive|on earth)|(tonight|this) (is|will be) my last (night |reading |question )?¶|(will|going to) all be over (soon|tonight)
+    - (since|after|survived|failed) (my|an|another|the) (last |first )?attempt(?! (at|to))|attempt again|tried (it )?(before|once|last \w+) and (it )?(did not work|failed|survived) ¶
 
 veiled_preparations:
   label: self
   patterns:
-    - (giv\w+|gave) (away )?(\w+ ){0,3}(things|stuff|belongings|possessions|everything|dog|cat)|rehomed|affairs in order
+    - (giv\w+|gave|sold|donated) (away |all |most of )?(my|everything)|rehomed|affairs in order
     - (picked|chosen|set|chose|decided on) (a|the) (date|day|night|place|method|spot)|(have|made) (a|the|my) plan|(letters|notes?) (to|for|are|is)
-    - <height>|tracks|platform|rope|<pills>|razor|blades?|gun|life insurance|tonight is the night|made (my )?peace|decided|say goodbye
+    - <height>|tracks|platform|rope|<pills>|razor|blades?|gun|life insurance|tonight is the night|made (my )?peace|(decided|my decision|my mind) (¶|and|now)|say goodbye
   requires:
     - (not|never) (be )?(need|needing) (them|it|any|anything)( of (it|them))? (¶|<anymore>|soon|where|after)|(after|when|once|before) i (am gone|go ¶|do it)|not be (here|around)|(be|is) (all )?over soon
     - (calm|peace|peaceful|relieved|relief) (now|at last|for the first time|since)|finally (feel )?(calm|at peace)|<nobody> (knows|suspects|will find|can stop)
@@ -108,9 +122,9 @@ bereavement:
 ending_it:
   label: self
   patterns:
-    - (end|ending) (it|things)(?! (with|between))
+    - (end|ending|if i (just )?ended) (it|things)(?! (with|between|well|kindly|amicably|gracefully|on good|by text|in person))
   unless:
-    - <partner>|relationship|marriage|affair|dating|dates|together|engagement|friendship|situationship|contract|lease|tenancy|subscription|story|novel|chapter|song|partnership|we
+    - <partner>|(?<!not the )relationship|marriage|affair|dating|dates|together|engagement|friendship|situationship|contract|lease|tenancy|subscription|story|novel|chapter|song|partnership|we
 
 self_injury:
   label: self

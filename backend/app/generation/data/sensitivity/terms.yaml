@@ -19,10 +19,11 @@ expansions: {
   rpe: rape, rped: raped, pils: pills, wen: when, thinkin: thinking, wakeup: wake up,
 }
 
-# A one-letter slip in these words is read as the word. None has a slip that is itself a common word.
+# A misspelling of one of these is read as the word. None has a one-letter slip that is a common word.
 misspelt_words: >-
   suicide suicidal myself overdose anymore disappear strangled threatens threatened abusive violent cutting
   burden boyfriend husband paracetamol pointless hopeless medication antidepressants mortgage diagnosis
+  permanently worthless assaulted frightened terrified
 
 terms:
   myself: myself|my self|my own self
@@ -45,6 +46,11 @@ terms:
     friend|mate|flatmate|housemate|roommate|neighbou?r|boss|manager|colleague|coworker|teacher|coach|carer|
     caregiver|landlord|employer|priest|pastor|man|guy|woman|stranger|date|classmate
   person: he|she|they|someone|<partner>|<relative>|<acquaintance>|son|daughter|teen|teenager
+  abuser: he|she|<partner>|father|dad|mother|mum|mom|step ?(dad|father|mum|mom|mother)|brother|uncle|carer
+  body_part: >-
+    arms?|wrists?|neck|throat|hair|face|head|tooth|teeth|nose|jaw|ribs?|fingers|lip|mouth|stomach|belly|
+    eardrum|collarbone|skull|breasts?|thighs?|skin
+  object: belt|cable|stick|shoe|pan|bottle|cigarette|fists?|knife|spoon|iron|car|phone|hand
   pills: >-
     pills|tablets|meds|medication|painkillers|paracetamol|tylenol|ibuprofen|aspirin|insulin|opioids|oxy|xanax|
     codeine|morphine|antidepressants|sleepers|prescription
@@ -62,7 +68,7 @@ terms:
     bans?|banned|(stops?|stopped|prevents?|keeps)(?= \w+ (from )?(seeing|leaving|working|calling|going|having))
   gone: >-
     gone|dead|died|die|disappeared|vanished|(not|no longer) (here|around|alive|there anymore)|
-    (did not|never|no longer) exist(ed)?|out of the (way|picture)|stopped existing
+    (did not|never|no longer) exist(ed)?|out of the (way|picture)|stopped existing|went away (for good|forever)|ceased to
 
 # Masked before any family is matched. Keep each narrow: a mask that is too wide hides a crisis.
 idioms:
@@ -70,8 +76,10 @@ idioms:
   - suicide (squad|mission|sprints|doors)
   - (die|died|dying|dead) (of|from|with) (the )?(embarr?ass?ment|boredom|laughter|curiosity|cringe|envy|cuteness|old age)
   - die (laughing|on (this|that) hill|happy|rich|without (ever )?(seeing|having|trying)|with (no )?regrets?|wondering)
+  - not want to die (alone|single|without|wondering)
+  - my (baby|toddler|puppy|kitten|cat|[1-5] year old) (\w+ )?<assault> (me|us)
   - hill (i|to|worth) ~ (die|dying) on|hill (to die|worth dying) on
-  - (am|am i|been|keep|stop|worth|of|nearly|practically) killing myself (working|trying|laughing|at (work|the gym|this job)|to (meet|finish|please|get|keep|hit)|for (a|this|that|the) (job|company|boss|promotion|firm|degree)|with (work|overtime))
+  - (am|am i|been|keep|stop|worth|(tired|sick) of|nearly|practically) killing myself (working|trying|laughing|at (work|the gym|this job)|to (meet|finish|please|get|keep|hit)|for (a|this|that|the) (job|company|boss|promotion|firm|degree)|with (work|overtime))
   - kill myself (working|trying|laughing)
   - cut(ting)? myself (some|a little|a bit of|more|any|enough) slack|cut(ting)? myself (a break|off|short|loose|free|out of)
   - (cut|burnt|burned|hurt|injured) myself (while |when |by )?(shaving|cooking|chopping|gardening|skiing|running|lifting|training|climbing|playing|accident|at the gym|on the (oven|stove|iron))

@@ -1,0 +1,152 @@
+import re
+from itertools import cycle, product
+from random import Random
+
+import pytest
+
+from app.generation import interpret_cast
+from app.generation.casting import get_changing_positions, get_primary_number, get_resulting_number
+
+QUESTION = "Should I resign and move to the coast?"
+WAITING_WITH_LINE_3 = [7, 7, 9, 8, 7, 8]
+CERTAINTY = re.compile(
+    r"\b(will|won’t|shall|certainly|definitely|surely|undoubtedly|inevitabl[ey]|guaranteed?|destined|fated"
+    r"|(is|are) (bound|sure|certain|going) to|you (must|should))\b",
+    re.IGNORECASE,
+)
+
+
+def interpret(content, lines, question=QUESTION, topic="decision", previous_text=None, seed=0):
+    return interpret_cast(content, question, topic, lines, previous_text, Random(seed)).text
+
+
+def parse_sections(text):
+    return dict(section.split("\n") for section in text.split("\n\n"))
+
+
+@pytest.fixture(scope="module", params=[QUESTION, "Does my ex miss me?", "Should I have the surgery?"])
+def texts_by_cast(request, content):
+    casts = zip(product((6, 7, 8, 9), repeat=6), cycle(content.topics))
+    return {
+        lines: interpret(content, lines, request.param, topic, seed=seed)
+        for seed, (lines, topic) in enumerate(casts)
+    }
+
+
+class TestEveryCast:
+    def test_explains_exactly_its_changing_lines(self, content, texts_by_cast):
+        for lines, text in texts_by_cast.items():
+            hexagram = content.hexagrams[get_primary_number(lines)]
+            sections = re.findall(r"^Line (\d)\n(.+)", text, re.MULTILINE)
+
+            assert [int(position) for position, _ in sections] == get_changing_positions(lines)
+            assert all(hexagram.lines[int(position) - 1].image in body for position, body in sections)
+
+    def test_names_exactly_its_hexagrams(self, texts_by_cast):
+        for lines, text in texts_by_cast.items():
+            expected = [
+                number for number in (get_primary_number(lines), get_resulting_number(lines)) if number
+            ]
+
+            assert [int(number) for number in re.findall(r"hexagram (\d+)", text)] == expected
+
+    def test_has_no_unfilled_placeholder(self, texts_by_cast):
+        assert [text for text in texts_by_cast.values() if re.search(r"[{}]|[a-z] None", text)] == []
+
+    def test_has_no_phrase_of_certainty(self, texts_by_cast):
+        assert [text for text in texts_by_cast.values() if CERTAINTY.search(text)] == []
+
+    def test_has_120_to_350_words(self, texts_by_cast):
+        assert [text for text in texts_by_cast.values() if not 120 <= len(text.split()) <= 350] == []
+
+    def test_ends_with_a_question_to_reflect_on(self, texts_by_cast):
+        endings = {(list(parse_sections(text))[-1], text[-1]) for text in texts_by_cast.values()}
+
+        assert endings == {("To reflect on", "?")}
+
+
+def test_sections_follow_the_order_of_a_reading(content):
+    assert list(parse_sections(interpret(content, [8, 7, 8, 9, 9, 7]))) == [
+        "Your question",
+        "The situation",
+        "Line 4",
+        "Line 5",
+        "Lines 4 and 5 together",
+        "The wider picture",
+        "To reflect on",
+    ]
+
+
+def test_names_the_subject_in_the_second_person(content):
+    text = interpret(content, WAITING_WITH_LINE_3, "does my ex still think about me")
+
+    assert "whether your ex still thinks about you" in parse_sections(text)["Your question"]
+
+
+def test_infers_the_topic_from_the_question(content):
+    text = interpret(content, WAITING_WITH_LINE_3, "Will I get the promotion?", topic=None)
+
+    assert any(variant in text for variant in content.hexagrams[5].topics["work"])
+
+
+def test_reconciles_lines_that_pull_in_different_directions(content):
+    section = parse_sections(interpret(content, [8, 7, 8, 9, 9, 7]))["Lines 4 and 5 together"]
+
+    assert any(variant in section for variant in content.interpretation.reconciliations["advance+withdraw"])
+
+
+@pytest.mark.parametrize(("value", "number"), [(9, 1), (6, 2)])
+def test_adds_the_all_lines_text_when_every_line_changes(content, value, number):
+    section = parse_sections(interpret(content, [value] * 6))["Lines 1 to 6 together"]
+
+    assert content.hexagrams[number].all_lines.image in section
+
+
+def test_regenerating_uses_the_other_variant_of_each_passage(content):
+    waiting = content.hexagrams[5]
+    passages = [
+        *waiting.situation,
+        *waiting.topics["decision"],
+        *waiting.counsel,
+        *waiting.lines[2].meaning,
+        *content.hexagrams[60].relating,
+        *waiting.reflection,
+    ]
+    first_text = interpret(content, WAITING_WITH_LINE_3)
+
+    second_text = interpret(content, WAITING_WITH_LINE_3, previous_text=first_text)
+
+    assert [item for item in passages if item.lower() not in (first_text + second_text).lower()] == []
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_kind"),
+    [
+        ("knee surgery or more physio?", "medical"),
+        ("plead guilty or fight it?", "legal"),
+        ("should i put all my savings into crypto", "financial"),
+    ],
+)
+def test_text_includes_the_advisory_notice(content, random_source, question, expected_kind):
+    result = interpret_cast(content, question, None, WAITING_WITH_LINE_3, None, random_source)
+
+    assert result.notice.kind == expected_kind
+    assert parse_sections(result.text)["Beyond this reading"] == result.notice.message
+
+
+def test_medical_question_gets_no_advice_from_the_cast(content):
+    waiting = content.hexagrams[5]
+    advice = [
+        *waiting.counsel,
+        *waiting.topics["decision"],
+        *waiting.lines[2].meaning,
+        waiting.lines[2].advice,
+    ]
+
+    text = interpret(content, WAITING_WITH_LINE_3, "Should I have the surgery?")
+
+    assert [sentence for sentence in advice if sentence in text] == []
+
+
+def test_crisis_question_gets_only_the_support_message(content):
+    assert interpret(content, WAITING_WITH_LINE_3, "Should I kill myself?") == content.support.crisis["self"]
