@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
+import { resolveBaseUrl } from '@/api/baseUrl';
+import { createApiClient } from '@/api/client';
 import { NativeDateTimeInput } from '@/components/native/NativeDateTimeInput';
 import { NativeMenu } from '@/components/native/NativeMenu';
 import { createDatabase } from '@/db/database';
@@ -10,18 +13,29 @@ import { createExpoDeviceLock } from '@/services/deviceLock';
 import { systemDialogs } from '@/services/dialogs';
 import { createExpoFiles } from '@/services/files';
 import { expoHaptics } from '@/services/haptics';
+import { createExpoNetwork } from '@/services/network';
 import { createExpoNotifier } from '@/services/notifier';
 import { secureRandomSource } from '@/services/randomSource';
 import { nativeAppearance } from '@/services/systemAppearance';
+import { secureTokenStore } from '@/services/tokenStore';
 import type { Services } from '@/state/services';
 import { App } from './App';
 
 // StartupGate hides the splash screen when the fonts and the journal are ready.
 void SplashScreen.preventAutoHideAsync();
 
+const apiBaseUrl = resolveBaseUrl({
+  configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+  isDevelopment: __DEV__,
+  metroAddress: Constants.expoConfig?.hostUri,
+});
+
 const services: Services = {
   database: createDatabase(createExpoSqlExecutor()),
   preferenceStorage: AsyncStorage,
+  api: apiBaseUrl === null ? null : createApiClient(apiBaseUrl),
+  tokenStore: secureTokenStore,
+  network: createExpoNetwork(),
   clock: systemClock,
   randomSource: secureRandomSource,
   haptics: expoHaptics,

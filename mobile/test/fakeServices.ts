@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Preferences } from '@/domain/preferences';
+import { createStore } from '@/services/store';
 import type { Services } from '@/state/services';
 import { fakeControls } from './fakeControls';
 import { createFakeDeviceLock } from './fakeDeviceLock';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeNotifier } from './fakeNotifier';
+import { createFakeServer } from './fakeServer';
 import { TEST_NOW } from './readings';
 import { createTestDatabase } from './sqlJsExecutor';
 
@@ -29,10 +31,26 @@ export function createFakePreferenceStorage(preferences: Partial<Preferences> = 
   };
 }
 
+export function createFakeTokenStore(initialToken: string | null = null) {
+  let storedToken = initialToken;
+  return {
+    readToken: async () => storedToken,
+    async writeToken(token: string) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
+
 export async function createFakeServices(overrides: Partial<Services> = {}) {
   return {
     database: await createTestDatabase(),
     preferenceStorage: createFakePreferenceStorage(),
+    api: createFakeServer().createClient(),
+    tokenStore: createFakeTokenStore(),
+    network: createStore({ isOnline: true }),
     clock: { getNow: () => TEST_NOW },
     randomSource: createFakeRandomSource(),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },

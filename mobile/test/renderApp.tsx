@@ -1,8 +1,12 @@
 import { act, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
+import { activateAccount } from '@/db/account';
 import type { ReadingRecord } from '@/domain/reading';
+import { createStore } from '@/services/store';
 import { ServicesContext, type Services } from '@/state/services';
+import { createAuthenticator } from '@/sync/authenticator';
+import { createFakeServer, TEST_EMAIL, type FakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
 import { storeRecords } from './readings';
 
@@ -21,12 +25,28 @@ export async function setAppState(state: AppStateStatus) {
   await advanceTime();
 }
 
+interface RenderOptions extends Partial<Services> {
+  readings?: ReadingRecord[];
+  server?: FakeServer;
+  /** Starts signed in to `server` as `TEST_EMAIL`. */
+  isSignedIn?: boolean;
+  isOnline?: boolean;
+}
+
+async function storeSignIn(services: Services, server: FakeServer) {
+  const { token, userId } = server.issueCredentials(TEST_EMAIL);
+  await services.database.runTransaction((session) => activateAccount(session, { userId, email: TEST_EMAIL }));
+  await createAuthenticator(services).storeToken(token);
+}
+
 /** Renders the whole app at `path`, on real SQLite and fake device services, with Jest's fake timers. */
 export async function renderApp(
   path: string,
-  { readings = [], ...overrides }: Partial<Services> & { readings?: ReadingRecord[] } = {},
+  { readings = [], server = createFakeServer(), isSignedIn = false, isOnline = true, ...overrides }: RenderOptions = {},
 ) {
-  const services = await createFakeServices(overrides);
+  const network = createStore({ isOnline });
+  const services = await createFakeServices({ network, api: server.createClient(network), ...overrides });
+  if (isSignedIn) await storeSignIn(services, server);
   if (readings.length > 0) await storeRecords(services.database, readings);
   AppState.currentState = 'active';
   jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
@@ -39,5 +59,11 @@ export async function renderApp(
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await advanceTime();
-  return { ...services, user: userEvent.setup() };
+
+  async function setOnline(isNowOnline: boolean) {
+    act(() => network.setState({ isOnline: isNowOnline }));
+    await advanceTime();
+  }
+
+  return { ...services, server, setOnline, user: userEvent.setup() };
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createQueryClient } from '@/state/queryClient';
+import { AccountSessionProvider } from './AccountSessionProvider';
 import { AppThemeProvider } from './AppThemeProvider';
 import { RootNavigator } from './RootNavigator';
 import { StartupGate } from './StartupGate';
@@ -14,9 +15,11 @@ export function RootLayout(): ReactElement {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <AppThemeProvider>
-            <StartupGate>
-              <RootNavigator />
-            </StartupGate>
+            <AccountSessionProvider>
+              <StartupGate>
+                <RootNavigator />
+              </StartupGate>
+            </AccountSessionProvider>
           </AppThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>

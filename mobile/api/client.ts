@@ -1,0 +1,81 @@
+import createClient, { type Client } from 'openapi-fetch';
+import type { components, paths } from './schema';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+type ErrorBody = components['schemas']['ErrorResponse'];
+
+export class ApiError extends Error {
+  /** Null if the API did not answer: no connection, a timeout, or a captive portal's page. */
+  readonly status: number | null;
+  /** Null unless the body is one of the API's own errors. A proxy's error page has none. */
+  readonly code: ErrorBody['code'] | null;
+  readonly retryAfterSeconds: number | null;
+
+  constructor(message: string, response?: Response, body?: unknown) {
+    super(message);
+    this.status = response?.status ?? null;
+    this.code = (body as Partial<ErrorBody> | undefined)?.code ?? null;
+    this.retryAfterSeconds = Number(response?.headers.get('Retry-After')) || null;
+  }
+}
+
+type ApiCall<Data> = (client: Client<paths>) => Promise<{ data?: Data; error?: unknown; response: Response }>;
+
+interface RequestOptions {
+  token?: string;
+  timeoutMs?: number;
+}
+
+/** Resolves to the body of a successful response. Rejects with an `ApiError` otherwise. */
+export type RequestSender = <Data>(call: ApiCall<Data>, options?: RequestOptions) => Promise<Data>;
+
+export type EventSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+
+export interface ApiClient {
+  sendRequest: RequestSender;
+  openEventSocket(): EventSocket;
+}
+
+export interface Transport {
+  fetch(request: Request): Promise<Response>;
+  openSocket(url: string): EventSocket;
+}
+
+const networkTransport: Transport = {
+  fetch: (request) => fetch(request),
+  openSocket: (url) => new WebSocket(url),
+};
+
+export function createApiClient(baseUrl: string, transport: Transport = networkTransport): ApiClient {
+  async function sendRequest<Data>(
+    call: ApiCall<Data>,
+    { token, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
+  ): Promise<Data> {
+    // The phone's fetch has no timeout of its own.
+    const abortController = new AbortController();
+    const timer = setTimeout(() => abortController.abort(), timeoutMs);
+    const client = createClient<paths>({
+      baseUrl,
+      fetch: transport.fetch,
+      signal: abortController.signal,
+      headers: { Authorization: token && `Bearer ${token}` },
+    });
+
+    const { data, error, response } = await call(client)
+      .catch((cause: Error) => {
+        throw new ApiError(`request failed without a readable response: ${cause.name}`);
+      })
+      .finally(() => clearTimeout(timer));
+    if (!response.ok) throw new ApiError(`request failed with status ${response.status}`, response, error);
+    if (data === undefined && response.status !== 204) {
+      throw new ApiError(`response with status ${response.status} has no body`);
+    }
+    return data as Data;
+  }
+
+  return {
+    sendRequest,
+    openEventSocket: () => transport.openSocket(`${baseUrl.replace(/^http/, 'ws')}/sync/events`),
+  };
+}
