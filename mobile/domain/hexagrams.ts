@@ -16,6 +16,11 @@ export function getHexagram(hexagramNumber: number): Hexagram {
   return hexagram;
 }
 
+/** Looks up unvalidated input, such as a route parameter. */
+export function findHexagram(numberText: string): Hexagram | undefined {
+  return HEXAGRAMS[Number(numberText) - 1];
+}
+
 export function getHexagramByLines(lines: Lines): Hexagram {
   const hexagram = hexagramsByBinary.get(lines.map((value) => (isYangLine(value) ? '1' : '0')).join(''));
   if (!hexagram) throw new RangeError(`lines must have 6 values, got ${lines.length}`);
