@@ -1,22 +1,41 @@
-import { and, desc, sql, type SQL } from 'drizzle-orm';
-import type { ReadingSummary } from '@/domain/reading';
-import { normalizeSearchText } from '@/domain/text';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import type { ReadingSummary, Topic } from '@/domain/reading';
+import type { ReadingPreview } from '@/domain/readingPreview';
+import type { CastPattern } from '@/domain/searchSyntax';
 import type { Session } from './database';
-import { summarySelection } from './readingSummaries';
+import { hasText, newestFirstOrder, previewSelection } from './readingSummaries';
 import { readings } from './schema';
+import { hasHexagram, matchesCastPattern, matchesSearchQuery } from './searchConditions';
 
 export const DIARY_PAGE_SIZE = 30;
 
 /** The last row of the previous page. */
 export type DiaryCursor = Pick<ReadingSummary, 'createdAt' | 'id'>;
 
+/** A reading must match every field that is set. */
 export interface DiaryFilter {
-  searchQuery: string;
+  searchQuery?: string;
+  topic?: Topic | null;
+  isAwaitingOutcome?: boolean;
+  /** The primary or the resulting hexagram. */
+  hexagramNumber?: number;
+  castPattern?: CastPattern;
 }
 
-function buildSearchConditions(searchQuery: string): SQL[] {
-  const words = normalizeSearchText(searchQuery).split(/\s+/).filter(Boolean);
-  return words.map((word) => sql`instr(${readings.searchText}, ${word}) > 0`);
+function matchesFilter({
+  searchQuery,
+  topic,
+  isAwaitingOutcome,
+  hexagramNumber,
+  castPattern,
+}: DiaryFilter): SQL | undefined {
+  return and(
+    topic ? eq(readings.topic, topic) : undefined,
+    isAwaitingOutcome ? not(hasText(readings.outcome)) : undefined,
+    hexagramNumber ? hasHexagram([hexagramNumber]) : undefined,
+    castPattern ? matchesCastPattern(castPattern) : undefined,
+    searchQuery ? matchesSearchQuery(searchQuery) : undefined,
+  );
 }
 
 /** Returns one page of the readings that match `filter`, newest first. */
@@ -24,14 +43,14 @@ export function listDiaryPage(
   session: Session,
   filter: DiaryFilter,
   cursor: DiaryCursor | null,
-): Promise<ReadingSummary[]> {
+): Promise<ReadingPreview[]> {
   const isAfterCursor = cursor
     ? sql`(${readings.createdAt}, ${readings.id}) < (${cursor.createdAt}, ${cursor.id})`
     : undefined;
   return session
-    .select(summarySelection)
+    .select(previewSelection)
     .from(readings)
-    .where(and(isAfterCursor, ...buildSearchConditions(filter.searchQuery)))
-    .orderBy(desc(readings.createdAt), desc(readings.id))
+    .where(and(isAfterCursor, matchesFilter(filter)))
+    .orderBy(...newestFirstOrder)
     .limit(DIARY_PAGE_SIZE);
 }

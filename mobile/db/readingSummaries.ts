@@ -1,7 +1,10 @@
-import { count, sql, type SQL } from 'drizzle-orm';
+import { count, desc, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Session } from './database';
 import { readings } from './schema';
+
+/** More characters than a list row can show. */
+const OUTCOME_EXCERPT_LENGTH = 500;
 
 /** True where `column` holds anything but white space. */
 export function hasText(column: SQLiteColumn): SQL<boolean> {
@@ -19,6 +22,14 @@ export const summarySelection = {
   hasNotes: hasText(readings.notes),
   hasOutcome: hasText(readings.outcome),
 };
+
+/** Selects a `ReadingPreview` from the `readings` table. */
+export const previewSelection = {
+  ...summarySelection,
+  outcomeExcerpt: sql<string>`substr(${readings.outcome}, 1, ${OUTCOME_EXCERPT_LENGTH})`,
+};
+
+export const newestFirstOrder = [desc(readings.createdAt), desc(readings.id)];
 
 /** Counts all readings, drafts included. */
 export async function countReadings(session: Session): Promise<number> {

@@ -7,6 +7,12 @@ import type { Versions } from '@/domain/versions';
 /** `local` until the device has had an account; then `pending` until the server accepts the row. */
 export type SyncState = 'local' | 'pending' | 'synced';
 
+/**
+ * True for the few readings whose text could contain notation such as "47.2" or "47>16". A query must repeat this
+ * expression for SQLite to use the partial index on it.
+ */
+export const mayContainNotation = sql`(search_text glob '*.[1-6]*' or search_text glob '*>*' or search_text glob '*→*')`;
+
 // Long text columns come last, so that reading the short ones never loads overflow pages.
 export const readings = sqliteTable(
   'readings',
@@ -41,6 +47,15 @@ export const readings = sqliteTable(
     index('readings_drafts')
       .on(table.status)
       .where(sql`status = 'draft'`),
+    index('readings_primary_number').on(table.primaryNumber, table.changingPositions, table.resultingNumber),
+    index('readings_resulting_number').on(table.resultingNumber, table.primaryNumber),
+    index('readings_with_notation').on(table.createdAt).where(mayContainNotation),
+    index('readings_review_date')
+      .on(table.reviewDate)
+      .where(sql`review_date is not null`),
+    index('readings_parent_reading_id')
+      .on(table.parentReadingId)
+      .where(sql`parent_reading_id is not null`),
   ],
 );
 

@@ -1,19 +1,26 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import { DIARY_PAGE_SIZE, listDiaryPage, type DiaryCursor, type DiaryFilter } from '@/db/diary';
-import type { ReadingSummary } from '@/domain/reading';
+import { listDueReadings, type DueReadingPage } from '@/db/dueReadings';
+import type { ReadingPreview } from '@/domain/readingPreview';
+import { toCalendarDate } from '@/domain/reviewDates';
+import { useNow } from './appState';
 import { JOURNAL_KEY } from './journal';
 import { useServices } from './services';
 
-function flattenPages(data: InfiniteData<ReadingSummary[]>): ReadingSummary[] {
+export type { DiaryFilter };
+
+function flattenPages(data: InfiniteData<ReadingPreview[]>): ReadingPreview[] {
   return data.pages.flat();
 }
 
-export function useDiaryQuery(filter: DiaryFilter): UseInfiniteQueryResult<ReadingSummary[]> {
+export function useDiaryQuery(filter: DiaryFilter): UseInfiniteQueryResult<ReadingPreview[]> {
   const { database } = useServices();
   return useInfiniteQuery({
     queryKey: [JOURNAL_KEY, 'diary', filter],
@@ -24,5 +31,15 @@ export function useDiaryQuery(filter: DiaryFilter): UseInfiniteQueryResult<Readi
     select: flattenPages,
     placeholderData: keepPreviousData,
     gcTime: 0,
+  });
+}
+
+export function useDueReadingsQuery(limit: number): UseQueryResult<DueReadingPage> {
+  const { database } = useServices();
+  const today = toCalendarDate(useNow());
+  return useQuery({
+    queryKey: [JOURNAL_KEY, 'due', today, limit],
+    queryFn: () => database.runQuery((session) => listDueReadings(session, today, limit)),
+    placeholderData: keepPreviousData,
   });
 }

@@ -37,6 +37,11 @@ CREATE TABLE `readings` (
 CREATE INDEX `readings_created_at` ON `readings` (`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `readings_sync_state` ON `readings` (`sync_state`);--> statement-breakpoint
 CREATE INDEX `readings_drafts` ON `readings` (`status`) WHERE status = 'draft';--> statement-breakpoint
+CREATE INDEX `readings_primary_number` ON `readings` (`primary_number`,`changing_positions`,`resulting_number`);--> statement-breakpoint
+CREATE INDEX `readings_resulting_number` ON `readings` (`resulting_number`,`primary_number`);--> statement-breakpoint
+CREATE INDEX `readings_with_notation` ON `readings` (`created_at`) WHERE (search_text glob '*.[1-6]*' or search_text glob '*>*' or search_text glob '*→*');--> statement-breakpoint
+CREATE INDEX `readings_review_date` ON `readings` (`review_date`) WHERE review_date is not null;--> statement-breakpoint
+CREATE INDEX `readings_parent_reading_id` ON `readings` (`parent_reading_id`) WHERE parent_reading_id is not null;--> statement-breakpoint
 CREATE TABLE `tombstones` (
 	`user_id` text NOT NULL,
 	`id` text NOT NULL,
