@@ -1,33 +1,38 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, LargeTitle, NoResults, QueryFallback, ScreenFooter, SearchField } from '@/components/ui';
-import { useDiaryQuery } from '@/state/diary';
-import { spacing } from '@/theme';
+import { Button, NoResults, ScreenFooter } from '@/components/ui';
+import { DiaryHeader } from './DiaryHeader';
 import { DiaryList } from './DiaryList';
+import { countActiveFilters, EMPTY_SEARCH, type DiarySearch } from './diarySearch';
+import { DueReadings } from './DueReadings';
+import { ReadingRow } from './ReadingRow';
 
 export function DiaryContent(): ReactElement {
-  const [searchQuery, setSearchQuery] = useState('');
-  const diaryQuery = useDiaryQuery({ searchQuery });
-  if (!diaryQuery.data) return <QueryFallback query={diaryQuery} />;
+  const [search, setSearch] = useState<DiarySearch>(EMPTY_SEARCH);
+  const hasFilters = countActiveFilters(search) > 0;
+  const isSearching = hasFilters || search.searchQuery.trim() !== '';
 
   return (
     <>
       <DiaryList
-        readings={diaryQuery.data}
-        onEndReached={() => diaryQuery.hasNextPage && diaryQuery.fetchNextPage({ cancelRefetch: false })}
+        filter={search}
+        RowComponent={ReadingRow}
         header={
-          <View style={styles.header}>
-            <LargeTitle>Diary</LargeTitle>
-            <SearchField
-              label="Search the diary"
-              placeholder="Search questions and notes"
-              value={searchQuery}
-              onChangeText={setSearchQuery}
-            />
-          </View>
+          <>
+            <DiaryHeader search={search} onChange={setSearch} />
+            {!isSearching && <DueReadings />}
+          </>
         }
-        emptyState={<NoResults title="No readings found" message="Try fewer words, or another spelling." />}
+        emptyState={
+          <NoResults
+            title="No readings found"
+            message={
+              hasFilters
+                ? 'Try turning off a filter.'
+                : 'Try fewer words, a hexagram’s name or number, a line like 47.2, or a change like 47>16.'
+            }
+          />
+        }
       />
       <ScreenFooter>
         <Button label="New reading" icon="add" onPress={() => router.navigate('/new')} />
@@ -35,5 +40,3 @@ export function DiaryContent(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingHorizontal: spacing.lg } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DecorativeFigure } from '@/components/figure/Figure';
 import { openReading } from '@/components/shell/navigation';
@@ -20,8 +20,14 @@ function Marker({ label, icon }: { label: string; icon?: IconName }): ReactEleme
   );
 }
 
+interface ReadingRowProps {
+  reading: ReadingSummary;
+  /** Further text beneath the hexagram names. */
+  children?: ReactNode;
+}
+
 /** A reading in a list. Pressing it opens the reading. */
-export function ReadingRow({ reading }: { reading: ReadingSummary }): ReactElement {
+export function ReadingRow({ reading, children }: ReadingRowProps): ReactElement {
   const now = useNow();
   const isStacked = useIsStackedLayout();
   return (
@@ -42,6 +48,7 @@ export function ReadingRow({ reading }: { reading: ReadingSummary }): ReactEleme
         <ThemedText variant="detail" color="secondaryText">
           {formatCastSummary(reading.lines)}
         </ThemedText>
+        {children}
       </View>
     </Touchable>
   );

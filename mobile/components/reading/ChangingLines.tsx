@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { AllLinesPassage } from '@/components/text/AllLinesPassage';
 import { LinePassage } from '@/components/text/LinePassage';
-import { Passage } from '@/components/text/Passage';
 import { TextSection } from '@/components/text/TextSection';
 import { ThemedText } from '@/components/ui';
 import { getHexagram, type Cast } from '@/domain/hexagrams';
 import { LINE_COUNT } from '@/domain/lines';
+import { ZhuXiNote } from './ZhuXiNote';
 
 export function ChangingLines({ cast }: { cast: Cast }): ReactElement {
   const hexagram = getHexagram(cast.primaryNumber);
@@ -21,17 +22,11 @@ export function ChangingLines({ cast }: { cast: Cast }): ReactElement {
   }
   return (
     <TextSection title={changeCount === 1 ? 'Changing line' : 'Changing lines'}>
+      <ZhuXiNote cast={cast} />
       {cast.changingPositions.map((position) => (
         <LinePassage key={position} hexagram={hexagram} position={position} />
       ))}
-      {changeCount === LINE_COUNT && hexagram.allLinesText !== undefined && (
-        <Passage
-          label="All six lines"
-          text={hexagram.allLinesText}
-          explanation={hexagram.allLinesExplanation}
-          isAccented
-        />
-      )}
+      {changeCount === LINE_COUNT && <AllLinesPassage hexagram={hexagram} />}
     </TextSection>
   );
 }

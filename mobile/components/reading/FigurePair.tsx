@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Figure } from '@/components/figure/Figure';
-import { Card, Icon, ThemedText } from '@/components/ui';
-import { formatHexagramTitle, formatTrigrams } from '@/domain/hexagramLabels';
+import { openHexagram } from '@/components/shell/navigation';
+import { Card, Icon, ThemedText, Touchable } from '@/components/ui';
+import { describeFigure, formatHexagramTitle, formatTrigrams } from '@/domain/hexagramLabels';
 import { getHexagramByLines } from '@/domain/hexagrams';
 import { getResultingLines, isChangingLine, type Lines } from '@/domain/lines';
 import { spacing, useIsStackedLayout } from '@/theme';
@@ -15,7 +16,12 @@ function CaptionedFigure({ label, lines }: { label: string; lines: Lines }): Rea
   const isStacked = useIsStackedLayout();
   const figureWidth = Math.min(MAX_FIGURE_WIDTH, 0.28 * useWindowDimensions().width);
   return (
-    <View style={[styles.column, !isStacked && styles.flexible]}>
+    <Touchable
+      aria-label={`${label}: ${describeFigure(lines)}`}
+      accessibilityHint="Opens its full text"
+      onPress={() => openHexagram(hexagram.number)}
+      style={[styles.column, !isStacked && styles.flexible]}
+    >
       <ThemedText variant="label" color="secondaryText">
         {label}
       </ThemedText>
@@ -34,7 +40,7 @@ function CaptionedFigure({ label, lines }: { label: string; lines: Lines }): Rea
           {formatTrigrams(hexagram)}
         </ThemedText>
       </View>
-    </View>
+    </Touchable>
   );
 }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeDialogs } from '@/test/fakeServices';
+import { pressControl } from '@/test/pressControl';
 import { buildReading, listStoredReadings } from '@/test/readings';
 import { advanceTime, renderApp, setAppState } from '@/test/renderApp';
 
@@ -70,4 +71,36 @@ test('explains a link to a reading that does not exist', async () => {
   await renderApp('/reading/unknown');
 
   expect(screen.getByText('This reading isn’t here')).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Primary: Hexagram 5/, '/hexagram/5'],
+  [/^Resulting: Hexagram 60/, '/hexagram/60'],
+])('opens, from the figure %s, %s', async (name, expectedPathname) => {
+  await renderReading({ lines: '779878' });
+
+  await pressControl(name);
+
+  expect(screen).toHavePathname(expectedPathname);
+});
+
+test('shows every changing line beneath the sentence on Zhu Xi’s rule', async () => {
+  await renderReading({ lines: '689669' });
+
+  expect(screen.getByText(/^With five lines changing, Zhu Xi’s rule/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Line \d · /)).toHaveLength(5);
+});
+
+test('links to the main passage when it is a line of the resulting hexagram', async () => {
+  await renderReading({ lines: '689669' });
+
+  await pressControl('Read line 2 of 17 Following');
+
+  expect(screen).toHavePathname('/hexagram/17/line/2');
+});
+
+test.each(['988898', '799977', '969696'])('has no link for %s, whose main passage is on screen', async (lines) => {
+  await renderReading({ lines });
+
+  expect(screen.queryByText(/^Read line/)).not.toBeOnTheScreen();
 });

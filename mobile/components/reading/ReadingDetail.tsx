@@ -12,6 +12,8 @@ import { FigurePair } from './FigurePair';
 import { NotesFields } from './NotesFields';
 import { ReadingHeading } from './ReadingHeading';
 import { ReadingMenu } from './ReadingMenu';
+import { RelatedReadings } from './RelatedReadings';
+import { ReviewDateRow } from './ReviewDateRow';
 import { useOpenReading } from './useOpenReading';
 
 export function ReadingDetail({ reading }: { reading: Reading }): ReactElement {
@@ -49,6 +51,8 @@ export function ReadingDetail({ reading }: { reading: Reading }): ReactElement {
       >
         <NotesFields editor={editor} inputRef={notesInputRef} />
       </View>
+      <ReviewDateRow reading={reading} />
+      <RelatedReadings reading={reading} />
       <DeleteReadingButton readingId={reading.id} editor={editor} />
     </ScrollScreen>
   );

@@ -1,7 +1,9 @@
+// `router.navigate` pushes a screen unless the same path is already on top. Back therefore retraces every step,
+// and a double tap opens one screen.
 import { router } from 'expo-router';
 
 export function openReading(readingId: string): void {
-  router.push(`/reading/${readingId}`, { dangerouslySingular: true });
+  router.navigate(`/reading/${readingId}`);
 }
 
 /** Opens a reading directly above the Diary, closing the screens that created it. */
@@ -12,4 +14,8 @@ export function openCreatedReading(readingId: string): void {
 
 export function openHexagram(hexagramNumber: number): void {
   router.navigate(`/hexagram/${hexagramNumber}`);
+}
+
+export function openHexagramLine(hexagramNumber: number, position: number): void {
+  router.navigate(`/hexagram/${hexagramNumber}/line/${position}`);
 }

@@ -1,0 +1,1 @@
+export { HexagramsScreen as default } from '@/components/hexagrams/HexagramsScreen';
