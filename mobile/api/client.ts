@@ -47,26 +47,32 @@ const networkTransport: Transport = {
   openSocket: (url) => new WebSocket(url),
 };
 
+/** The phone's fetch has no timeout. Aborting is not enough: on Android, reading an interrupted body never settles. */
+function runWithTimeout<Result>(timeoutMs: number, task: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const abortController = new AbortController();
+    const timer = setTimeout(() => {
+      reject(new Error(`task exceeded timeoutMs of ${timeoutMs}`));
+      abortController.abort();
+    }, timeoutMs);
+    task(abortController.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 export function createApiClient(baseUrl: string, transport: Transport = networkTransport): ApiClient {
   async function sendRequest<Data>(
     call: ApiCall<Data>,
     { token, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
   ): Promise<Data> {
-    // The phone's fetch has no timeout of its own.
-    const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), timeoutMs);
-    const client = createClient<paths>({
-      baseUrl,
-      fetch: transport.fetch,
-      signal: abortController.signal,
-      headers: { Authorization: token && `Bearer ${token}` },
+    // iOS keeps responses in a cache on disk, where a reading would outlive its deletion.
+    const headers = { Authorization: token && `Bearer ${token}`, 'Cache-Control': 'no-store' };
+    const { data, error, response } = await runWithTimeout(timeoutMs, (signal) =>
+      call(createClient<paths>({ baseUrl, fetch: transport.fetch, headers, signal })),
+    ).catch((cause: Error) => {
+      throw new ApiError(`no readable response within ${timeoutMs} ms: ${cause.name}`);
     });
-
-    const { data, error, response } = await call(client)
-      .catch((cause: Error) => {
-        throw new ApiError(`request failed without a readable response: ${cause.name}`);
-      })
-      .finally(() => clearTimeout(timer));
     if (!response.ok) throw new ApiError(`request failed with status ${response.status}`, response, error);
     if (data === undefined && response.status !== 204) {
       throw new ApiError(`response with status ${response.status} has no body`);

@@ -7,6 +7,18 @@ import { account, readings, tombstones } from './schema';
 
 export type Account = typeof account.$inferSelect;
 
+/** Returns the account that was last signed in, or null if the device never had one. */
+export async function findAccount(session: Session): Promise<Account | null> {
+  return (await session.select().from(account).get()) ?? null;
+}
+
+export async function updateAccount(
+  session: Session,
+  changes: Partial<Pick<Account, 'syncCursor' | 'lastSyncAt'>>,
+): Promise<void> {
+  await session.update(account).set(changes);
+}
+
 /** A reading that `userId` deleted can have returned to the device while another account was in use. */
 async function mergeRetainedTombstones(session: Session, userId: string): Promise<void> {
   const conflicts = await session

@@ -1,18 +1,37 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import type { RequestSender } from '@/api/client';
 import { createAuthenticator, type Authenticator, type AuthState } from '@/sync/authenticator';
-import { useServices } from './services';
+import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
+import { invalidateJournal, JOURNAL_KEY } from './journal';
+import { useServices, type Services } from './services';
+
+export const SYNC_SUMMARY_KEY = [JOURNAL_KEY, 'syncSummary'];
 
 interface AccountSession {
   authenticator: Authenticator;
+  syncEngine: SyncEngine;
 }
 
 export const AccountSessionContext = createContext<AccountSession | null>(null);
 
+function createAccountSession(services: Services, queryClient: QueryClient): AccountSession {
+  const authenticator = createAuthenticator(services);
+  const syncEngine = createSyncEngine({
+    database: services.database,
+    clock: services.clock,
+    authenticator,
+    onJournalChange: () => void invalidateJournal(queryClient),
+    onSyncEnd: () => queryClient.invalidateQueries({ queryKey: SYNC_SUMMARY_KEY }),
+  });
+  return { authenticator, syncEngine };
+}
+
 /** Creates the app's one session. Returns null until the stored token has been read. */
 export function useRestoredAccountSession(): AccountSession | null {
   const services = useServices();
-  const [accountSession] = useState(() => ({ authenticator: createAuthenticator(services) }));
+  const queryClient = useQueryClient();
+  const [accountSession] = useState(() => createAccountSession(services, queryClient));
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
     void accountSession.authenticator.restoreToken().then(() => setIsRestored(true));

@@ -2,6 +2,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { createApiClient, type ApiError } from '@/api/client';
 import { isLiveReading } from '@/domain/reading';
+import { readingSchema, recordSchema } from '@/domain/recordSchema';
 import type { Network } from '@/services/network';
 import { createFakeAccount, type FakeAccount } from './fakeAccount';
 import { openFakeEventSocket } from './fakeEventSocket';
@@ -48,13 +49,16 @@ async function parseRequest(request: Request): Promise<FakeRequest> {
   };
 }
 
-function rejectOnAbort(signal: AbortSignal) {
-  return new Promise<never>((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
-}
-
 function handlePush({ body }: FakeRequest, account: FakeAccount) {
   if (body.readings.length > MAX_PUSH_RECORDS) return Response.json({ detail: [] }, { status: 422 });
-  return Response.json({ acceptedIds: account.pushRecords(body.readings), rejected: [] });
+  const records = [];
+  const rejected = [];
+  for (const rawRecord of body.readings) {
+    const { data, error } = (rawRecord.deletedAt ? recordSchema : readingSchema).safeParse(rawRecord);
+    if (data) records.push(data);
+    else rejected.push({ id: rawRecord.id, reason: `${error.issues[0].path.join('.')}: ${error.issues[0].message}` });
+  }
+  return Response.json({ acceptedIds: account.pushRecords(records), rejected });
 }
 
 export function createFakeServer(extraRoutes: FakeRoutes = {}) {
@@ -159,7 +163,7 @@ export function createFakeServer(extraRoutes: FakeRoutes = {}) {
       return createApiClient('https://api.example.com', {
         async fetch(request) {
           if (!isReachable()) throw new TypeError('Network request failed');
-          return Promise.race([handleRequest(request), rejectOnAbort(request.signal)]);
+          return handleRequest(request);
         },
         openSocket: () => openFakeEventSocket({ isReachable, findAccount }),
       });

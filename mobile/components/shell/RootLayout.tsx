@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createQueryClient } from '@/state/queryClient';
 import { AccountSessionProvider } from './AccountSessionProvider';
 import { AppThemeProvider } from './AppThemeProvider';
+import { AutomaticSync } from './AutomaticSync';
 import { RootNavigator } from './RootNavigator';
 import { StartupGate } from './StartupGate';
 
@@ -17,6 +18,7 @@ export function RootLayout(): ReactElement {
           <AppThemeProvider>
             <AccountSessionProvider>
               <StartupGate>
+                <AutomaticSync />
                 <RootNavigator />
               </StartupGate>
             </AccountSessionProvider>

@@ -2,6 +2,7 @@ import { useDrawerStatus, type DrawerContentComponentProps } from 'expo-router/d
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncStatusLine } from '@/components/account/SyncStatusLine';
 import { BrandMark } from '@/components/figure/BrandMark';
 import { Icon, ThemedText, Touchable, type IconName } from '@/components/ui';
 import { createThemedStyles, radius, spacing } from '@/theme';
@@ -59,6 +60,7 @@ export function Sidebar({ state, navigation }: DrawerContentComponentProps): Rea
             );
           },
         )}
+        <SyncStatusLine />
       </ScrollView>
     </View>
   );

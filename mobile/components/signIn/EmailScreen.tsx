@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Introduction } from '@/components/account/Introduction';
+import { Button, FieldError, ScrollScreen, Section, ThemedTextInput } from '@/components/ui';
+import { isPlausibleEmail, normalizeEmail } from '@/domain/signIn';
+import { useRequestCode } from '@/state/account';
+import { createThemedStyles, radius, spacing } from '@/theme';
+import { describeSignInError, INVALID_EMAIL } from './signInErrors';
+
+function openCodeScreen(email: string): void {
+  router.navigate({ pathname: '/sign-in/code', params: { email } });
+}
+
+export function EmailScreen(): ReactElement {
+  const styles = useStyles();
+  const codeRequest = useRequestCode();
+  const [text, setText] = useState('');
+  const [isMalformed, setIsMalformed] = useState(false);
+  const problem = isMalformed ? INVALID_EMAIL : describeSignInError(codeRequest.error);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setIsMalformed(false);
+    if (codeRequest.isError) codeRequest.reset();
+  }
+
+  function sendCode(): void {
+    if (codeRequest.isPending) return;
+    const email = normalizeEmail(text);
+    if (isPlausibleEmail(email)) codeRequest.mutate(email, { onSuccess: () => openCodeScreen(email) });
+    else setIsMalformed(true);
+  }
+
+  return (
+    <ScrollScreen
+      leadingButton="back"
+      title="Sign in"
+      footer={
+        <Button
+          label={problem?.kind === 'temporary' ? 'Try again' : 'Send code'}
+          isBusy={codeRequest.isPending}
+          onPress={sendCode}
+        />
+      }
+    >
+      <Introduction title="What is your email?">
+        We’ll send you a six-digit code. If you are new, signing in creates your account.
+      </Introduction>
+      <Section title="Email">
+        <ThemedTextInput
+          label="Email"
+          placeholder="you@example.com"
+          value={text}
+          onChangeText={changeText}
+          onSubmitEditing={sendCode}
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          inputMode="email"
+          enterKeyHint="send"
+          submitBehavior="submit"
+          style={[styles.input, problem?.kind === 'input' && styles.invalidInput]}
+        />
+        {problem && <FieldError message={problem.message} />}
+      </Section>
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.md,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  invalidInput: { borderColor: colors.accent },
+}));
