@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
 import { downloadBackup, requestCode } from '@/api/account';
-import { formatBaseName } from '@/export/fileNames';
 import { deleteAccount, signIn, signOut, type SignInRequest, type SignOutMode } from '@/sync/accountActions';
 import { FORM_DRAFT_KEY } from './formDrafts';
 import { invalidateJournal } from './journal';
@@ -49,7 +49,7 @@ export function useDownloadCloudCopy(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       const text = await downloadBackup(sendRequest);
-      const baseName = `${formatBaseName('backup', clock.getNow())}-cloud`;
+      const baseName = `sixfold-cloud-copy-${format(clock.getNow(), 'yyyy-MM-dd')}`;
       await files.shareFile(await files.writeTextFile(baseName, 'json', text));
     },
   });
