@@ -19,7 +19,7 @@ export const tombstoneSelection = {
   versions: tombstones.versions,
 };
 
-function getIds(records: ReadingRecord[]): string[] {
+export function getIds(records: ReadingRecord[]): string[] {
   return records.map((record) => record.id);
 }
 

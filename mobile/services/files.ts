@@ -53,6 +53,17 @@ async function createExportedFile(
   return { uri: file.uri, name: file.name, format };
 }
 
+/** `File.write` is avoided: on Android it ignores a partial write, so full storage could truncate a backup silently. */
+function writeText(text: string, outputFile: File): void {
+  outputFile.create({ overwrite: true });
+  const handle = outputFile.open();
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+}
+
 async function pickFile(): Promise<PickedFile | null> {
   // Mail and cloud apps often relabel a JSON file, so a type filter would hide valid backups.
   const result = await trackSystemPrompt(() => getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }));
@@ -74,9 +85,7 @@ export function createExpoFiles(): Files {
   void Promise.allSettled(TEMPORARY_DIRECTORY_NAMES.map(deleteCacheDirectory));
 
   return {
-    // Passing bytes keeps a leading byte order mark out of the native string conversions, which may drop it.
-    writeTextFile: (baseName, format, text) =>
-      createExportedFile(baseName, format, (file) => file.write(new TextEncoder().encode(text))),
+    writeTextFile: (baseName, format, text) => createExportedFile(baseName, format, (file) => writeText(text, file)),
     loadPrintStyles,
     printPdf: (baseName, html) => createExportedFile(baseName, 'pdf', (file) => printHtml(html, file)),
     shareFile: ({ uri, format }) => trackSystemPrompt(() => shareAsync(uri, FILE_TYPES[format])),

@@ -4,6 +4,11 @@ import { HeaderMenu } from '@/components/ui';
 
 export function ReadingMenu({ readingId }: { readingId: string }): ReactElement {
   return (
-    <HeaderMenu items={[{ label: 'Edit reading', onSelect: () => router.navigate(`/reading/${readingId}/edit`) }]} />
+    <HeaderMenu
+      items={[
+        { label: 'Edit reading', onSelect: () => router.navigate(`/reading/${readingId}/edit`) },
+        { label: 'Share as PDF', onSelect: () => router.navigate(`/reading/${readingId}/pdf`) },
+      ]}
+    />
   );
 }

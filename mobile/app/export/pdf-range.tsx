@@ -1,0 +1,1 @@
+export { PdfRangeScreen as default } from '@/components/export/PdfRangeScreen';

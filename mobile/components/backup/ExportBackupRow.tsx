@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FieldError, ListRow, ProgressBar } from '@/components/ui';
+import { formatCount } from '@/domain/text';
+import { useExportBackup } from '@/state/backup';
+import { useReadingCountQuery } from '@/state/readings';
+import { spacing } from '@/theme';
+
+const PROGRESS_LABEL = 'Preparing your backup';
+
+function describeBackup(readingCount: number | undefined): string {
+  if (readingCount === undefined) return 'A backup of all your readings';
+  if (readingCount === 0) return 'Nothing to back up yet';
+  return readingCount === 1
+    ? 'A backup of your one reading'
+    : `A backup of all ${formatCount(readingCount, 'reading')}`;
+}
+
+export function ExportBackupRow({ title }: { title: string }): ReactElement {
+  const { data: readingCount } = useReadingCountQuery();
+  const backupExport = useExportBackup();
+  return (
+    <View style={backupExport.isError && styles.failedRow}>
+      <ListRow
+        title={title}
+        subtitle={backupExport.isPending ? PROGRESS_LABEL : describeBackup(readingCount)}
+        isDisabled={readingCount === 0 || backupExport.isPending}
+        onPress={backupExport.mutate}
+      />
+      {backupExport.isPending && (
+        <View style={styles.progress}>
+          <ProgressBar label={PROGRESS_LABEL} fraction={backupExport.progress} />
+        </View>
+      )}
+      {backupExport.isError && (
+        <FieldError message="Couldn’t export the backup. Check that your phone has free storage, then try again." />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  failedRow: { paddingBottom: spacing.md },
+  // The bar overlays the row's padding, so that the rows below do not move.
+  progress: { position: 'absolute', left: 0, right: 0, bottom: spacing.xs },
+});
