@@ -16,8 +16,10 @@ export async function replaceRows<Table extends SQLiteTable>(
 ): Promise<void> {
   const columns = Object.entries(getTableColumns(table));
   const columnNames = sql.raw(columns.map(([, column]) => column.name).join(', '));
-  const columnValues = sql.raw(columns.map(([propertyName]) => `value ->> '${propertyName}'`).join(', '));
-  await session.run(
-    sql`insert or replace into ${table} (${columnNames}) select ${columnValues} from json_each(${JSON.stringify(rows)})`,
-  );
+  const columnValues = sql.raw(columns.map((_, index) => `cells ->> ${index}`).join(', '));
+  const cellRows = rows.map((row: Record<string, unknown>) => columns.map(([propertyName]) => row[propertyName]));
+  // Materializing parses each row once, instead of once for each column.
+  await session.run(sql`
+    with new_rows (cells) as materialized (select jsonb(value) from json_each(${JSON.stringify(cellRows)}))
+    insert or replace into ${table} (${columnNames}) select ${columnValues} from new_rows`);
 }

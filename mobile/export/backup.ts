@@ -1,5 +1,5 @@
 import type { Session } from '@/db/database';
-import { mapReadingChunks } from '@/db/readingChunks';
+import { mapJsonChunks } from '@/db/readingChunks';
 import type { ProgressListener } from '@/domain/chunks';
 
 export const BACKUP_FORMAT = 'sixfold-backup';
@@ -9,9 +9,7 @@ const RECORD_SEPARATOR = ',\n';
 
 /** Returns the JSON text of a backup, with one reading on each line. */
 export async function buildBackup(session: Session, now: Date, onProgress: ProgressListener): Promise<string> {
-  const chunks = await mapReadingChunks(session, onProgress, (chunk) =>
-    chunk.map((reading) => JSON.stringify(reading)).join(RECORD_SEPARATOR),
-  );
+  const chunks = await mapJsonChunks(session, onProgress, (jsonTexts) => jsonTexts.join(RECORD_SEPARATOR));
   const header = `"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":"${now.toISOString()}"`;
   return `{${header},"readings":[\n${chunks.join(RECORD_SEPARATOR)}\n]}\n`;
 }

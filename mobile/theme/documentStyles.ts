@@ -45,6 +45,7 @@ h3, h4 { break-after: avoid; }
 .passage .label { float: left; margin: 1pt 0 -4pt -${LABEL_COLUMN_WIDTH}; }
 .passage .detail { margin-top: 1pt; }
 .changing .label { color: ${accent}; }
+.prose h4 { font: 10.5pt/15pt ${italic}; color: ${secondaryText}; }
 .prose p { white-space: pre-wrap; }
 .prose p + * { margin-top: 7pt; }
 `;
