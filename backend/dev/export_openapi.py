@@ -2,7 +2,6 @@
 
 import json
 import secrets
-from typing import Any
 
 from app.main import create_app
 from app.settings import Settings
@@ -10,10 +9,10 @@ from dev.databases import DEFAULT_DATABASE_URL
 from dev.mailbox import Mailbox
 
 
-def create_openapi_document() -> dict[str, Any]:
+def main() -> None:
     settings = Settings(database_url=DEFAULT_DATABASE_URL, signing_secret=secrets.token_urlsafe(32))
-    return create_app(settings, Mailbox()).openapi()
+    print(json.dumps(create_app(settings, Mailbox()).openapi(), indent=2))
 
 
 if __name__ == "__main__":
-    print(json.dumps(create_openapi_document(), indent=2))
+    main()
