@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CAST_METHODS } from './castMethods';
 
 const reminderSchema = z.object({
   mode: z.enum(['off', 'daily', 'weekly']),
@@ -11,7 +12,7 @@ const reminderSchema = z.object({
 /** A missing or invalid field takes its default without affecting the others. */
 export const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
-  castMethod: z.enum(['app_coins', 'app_yarrow']).catch('app_coins'),
+  castMethod: z.enum(CAST_METHODS).catch('app_coins'),
   isLockEnabled: z.boolean().catch(false),
   reminder: reminderSchema.catch({ mode: 'off', weekday: 0, time: '08:00', notificationIds: [] }),
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { tossLines } from '@/test/casting';
 import { createFakeDialogs, createFakeRandomSource } from '@/test/fakeServices';
 import { listStoredReadings } from '@/test/readings';
 import { advanceTime, renderApp } from '@/test/renderApp';
@@ -13,13 +14,6 @@ async function startCast(overrides = {}) {
   await app.user.press(screen.getByRole('checkbox', { name: 'Work' }));
   await app.user.press(screen.getByRole('button', { name: 'Continue' }));
   return app;
-}
-
-async function tossLines(lineCount) {
-  for (let index = 0; index < lineCount; index += 1) {
-    fireEvent.press(screen.getByText('Toss'));
-    await advanceTime(900);
-  }
 }
 
 test('adds one line for a double tap on Toss', async () => {

@@ -26,9 +26,11 @@ interface CoinProps {
   isHeads: boolean;
   /** Whether the coin flies when it mounts. Remount it for each toss. */
   isTossed: boolean;
+  /** 1 is full size. */
+  scale: number;
 }
 
-export function Coin({ index, isHeads, isTossed }: CoinProps): ReactElement {
+export function Coin({ index, isHeads, isTossed, scale }: CoinProps): ReactElement {
   const { haptics } = useServices();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(isTossed ? 0 : 1);
@@ -49,7 +51,7 @@ export function Coin({ index, isHeads, isTossed }: CoinProps): ReactElement {
     if (isMotionReduced) return { opacity: time };
     return {
       transform: [
-        { translateY: -4 * height * time * (1 - time) },
+        { translateY: -4 * height * scale * time * (1 - time) },
         { scaleY: Math.max(0.04, Math.abs(Math.cos(2 * Math.PI * turnCount * time))) },
         { rotate: `${landingDegrees + 360 * time}deg` },
       ],
@@ -61,9 +63,9 @@ export function Coin({ index, isHeads, isTossed }: CoinProps): ReactElement {
 
   return (
     <Animated.View aria-hidden style={flightStyle}>
-      <CoinFace isHeads={isHeads} size={COIN_SIZE} />
+      <CoinFace isHeads={isHeads} size={COIN_SIZE * scale} />
       <Animated.View style={[StyleSheet.absoluteFill, reverseFaceStyle]}>
-        <CoinFace isHeads={!isHeads} size={COIN_SIZE} />
+        <CoinFace isHeads={!isHeads} size={COIN_SIZE * scale} />
       </Animated.View>
     </Animated.View>
   );

@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/ui';
-import { HEADS, TAILS, type CoinValue } from '@/domain/coins';
+import { HEADS, TAILS, tossCoins, type CoinValue } from '@/domain/coins';
 import { spacing, useIsStackedLayout } from '@/theme';
+import type { CastAnimationProps } from './castPresentations';
 import { Coin } from './Coin';
 
 const INITIAL_COINS: CoinValue[] = [HEADS, TAILS, HEADS];
 
-interface CoinRowProps {
-  /** Undefined before the first toss. */
-  coins?: CoinValue[];
-  isAnimating: boolean;
-}
-
-export function CoinRow({ coins, isAnimating }: CoinRowProps): ReactElement {
+export function CoinRow({ randomBytes, isAnimating, scale }: CastAnimationProps): ReactElement {
+  const coins = randomBytes.map(tossCoins).at(-1)?.coins;
   const separator = useIsStackedLayout() ? '\n' : ' · ';
   const isResultHidden = !coins || isAnimating;
   return (
     <View style={styles.row}>
       {(coins ?? INITIAL_COINS).map((value, index) => (
         <View key={index} style={styles.column}>
-          <Coin index={index} isHeads={value === HEADS} isTossed={coins !== undefined} />
+          <Coin
+            key={randomBytes.length}
+            index={index}
+            isHeads={value === HEADS}
+            isTossed={coins !== undefined}
+            scale={scale}
+          />
           <ThemedText
             variant="detail"
             color="secondaryText"

@@ -14,12 +14,13 @@ interface LineCaptionProps {
   /** The latest line; undefined before the first. */
   value?: LineValue;
   isHidden: boolean;
+  isCompact: boolean;
 }
 
-export function LineCaption({ value, isHidden }: LineCaptionProps): ReactElement {
+export function LineCaption({ value, isHidden, isCompact }: LineCaptionProps): ReactElement {
   return (
     <View aria-hidden={isHidden} style={{ opacity: isHidden ? 0 : 1 }}>
-      <ThemedText variant="section" isCentered>
+      <ThemedText variant={isCompact ? 'heading' : 'section'} isCentered>
         {value ? `${value} · ${LINE_NAMES[value]}` : 'Keep your question in mind'}
       </ThemedText>
       <ThemedText variant="detail" color="secondaryText" isCentered>

@@ -51,10 +51,16 @@ function RevealedLine({ value, width }: { value: LineValue; width: number }): Re
   );
 }
 
-function LineSlot({ index, value }: { index: number; value: LineValue | undefined }): ReactElement {
+interface LineSlotProps {
+  index: number;
+  value: LineValue | undefined;
+  scale: number;
+}
+
+function LineSlot({ index, value, scale }: LineSlotProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const labelsWidth = (VALUE_LABEL_WIDTH + KIND_LABEL_WIDTH) * fontScale;
-  const lineWidth = Math.min(MAX_LINE_WIDTH, width - labelsWidth - 2 * (spacing.lg + spacing.md));
+  const lineWidth = Math.min(MAX_LINE_WIDTH * scale, width - labelsWidth - 2 * (spacing.lg + spacing.md));
   const color = value && isChangingLine(value) ? 'accent' : 'secondaryText';
   return (
     <View
@@ -79,11 +85,11 @@ function LineSlot({ index, value }: { index: number; value: LineValue | undefine
 }
 
 /** The six slots of a cast, filled from the bottom. */
-export function LineSlots({ lines }: { lines: Lines }): ReactElement {
+export function LineSlots({ lines, scale }: { lines: Lines; scale: number }): ReactElement {
   return (
     <View>
       {LINE_INDEXES_TOP_FIRST.map((index) => (
-        <LineSlot key={index} index={index} value={lines[index]} />
+        <LineSlot key={index} index={index} value={lines[index]} scale={scale} />
       ))}
     </View>
   );

@@ -1,41 +1,39 @@
 import { useEffect, useState } from 'react';
-import { tossCoins, type CoinToss } from '@/domain/coins';
+import { getLineValue, type CastMethod } from '@/domain/castMethods';
 import { LINE_COUNT, type Lines } from '@/domain/lines';
 import { useServices } from '@/state/services';
-import { durations } from '@/theme';
-
-const TOSS_DURATION_MS = durations.coinFlight + 2 * durations.coinStagger;
 
 interface CastProgress {
-  tosses: CoinToss[];
-  /** The lines of the tosses that have landed. */
+  /** One byte for each line started so far. */
+  randomBytes: number[];
+  /** The lines whose animation has ended. */
   lines: Lines;
   isAnimating: boolean;
   castLine(): void;
 }
 
-export function useCastProgress(): CastProgress {
+export function useCastProgress(method: CastMethod, animationDurationMs: number): CastProgress {
   const { randomSource } = useServices();
-  const [tosses, setTosses] = useState<CoinToss[]>([]);
-  const [landedCount, setLandedCount] = useState(0);
+  const [randomBytes, setRandomBytes] = useState<number[]>([]);
+  const [revealedCount, setRevealedCount] = useState(0);
 
   useEffect(() => {
-    const landingTimer = setTimeout(() => setLandedCount(tosses.length), TOSS_DURATION_MS);
-    return () => clearTimeout(landingTimer);
-  }, [tosses]);
+    const revealTimer = setTimeout(() => setRevealedCount(randomBytes.length), animationDurationMs);
+    return () => clearTimeout(revealTimer);
+  }, [animationDurationMs, randomBytes]);
 
   function castLine(): void {
-    const toss = tossCoins(randomSource.getByte());
+    const randomByte = randomSource.getByte();
     // The check runs in the updater, so a second press before the next render adds nothing.
-    setTosses((previous) =>
-      previous.length > landedCount || previous.length === LINE_COUNT ? previous : [...previous, toss],
+    setRandomBytes((previous) =>
+      previous.length > revealedCount || previous.length === LINE_COUNT ? previous : [...previous, randomByte],
     );
   }
 
   return {
-    tosses,
-    lines: tosses.slice(0, landedCount).map((toss) => toss.lineValue),
-    isAnimating: tosses.length > landedCount,
+    randomBytes,
+    lines: randomBytes.slice(0, revealedCount).map((randomByte) => getLineValue(method, randomByte)),
+    isAnimating: randomBytes.length > revealedCount,
     castLine,
   };
 }

@@ -1,0 +1,1 @@
+export { CastMethodScreen as default } from '@/components/casting/CastMethodScreen';
