@@ -12,7 +12,7 @@ const STORAGE_KEY = 'preferences';
 const PREFERENCES_KEY = ['preferences'];
 const DEFAULT_PREFERENCES = preferencesSchema.parse({});
 
-async function readPreferences(storage: Services['preferenceStorage']): Promise<Preferences> {
+export async function readPreferences(storage: Services['preferenceStorage']): Promise<Preferences> {
   return preferencesSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
 }
 
