@@ -7,7 +7,7 @@ import { CANVAS_HEIGHT, createFanPoses, STALK_LENGTH } from './stalkKeyframes';
 import { StalkShape } from './StalkShape';
 
 const SIZE = 56;
-const FAN_POSES = createFanPoses(11, 0, 6);
+const FAN_POSES = createFanPoses(9, 0, 7);
 const FAN_VIEW_BOX = `${-STALK_LENGTH / 2} ${(CANVAS_HEIGHT - STALK_LENGTH) / 2} ${STALK_LENGTH} ${STALK_LENGTH}`;
 
 export function CastMethodIllustration({ method }: { method: CastMethod }): ReactElement {

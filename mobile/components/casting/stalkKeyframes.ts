@@ -9,8 +9,8 @@ export const STALK_LENGTH = 84;
 const GROUP_PITCH = 31;
 const REMOVED_GROUP_PITCH = 96;
 const SPLIT_OFFSET = 68;
-/** From a stalk's centre to the point where the stalks of a fan cross. */
-const PIVOT_DISTANCE = 26;
+/** From a stalk's centre to the point that it rotates about in a fan. */
+const PIVOT_DISTANCE = 10;
 
 const SORT_START_TIME = stalkDurations.gather + stalkDurations.split;
 export const DIVISION_DURATION_MS = SORT_START_TIME + stalkDurations.sortStagger + stalkDurations.sort;
@@ -37,15 +37,15 @@ export function createFanPoses(stalkCount: number, centerX: number, degreesPerSt
     const degrees = offset * degreesPerStalk;
     const radians = (degrees * Math.PI) / 180;
     return {
-      x: centerX + offset * 0.5 + PIVOT_DISTANCE * Math.sin(radians),
+      x: centerX + offset * 0.3 + PIVOT_DISTANCE * Math.sin(radians),
       y: CANVAS_HEIGHT / 2 + PIVOT_DISTANCE * (1 - Math.cos(radians)),
       degrees,
     };
   });
 }
 
-const INITIAL_POSES = createFanPoses(STALK_COUNT, 0, 2.5);
-const GATHERED_POSES = createFanPoses(STALK_COUNT, 0, 0.3);
+const INITIAL_POSES = createFanPoses(STALK_COUNT, 0, 2.2);
+const GATHERED_POSES = createFanPoses(STALK_COUNT, 0, 0.2);
 
 function createSplitPoses(leftCount: number): StalkPose[] {
   return [

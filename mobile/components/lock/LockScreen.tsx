@@ -19,7 +19,7 @@ export function LockScreen({ hasUnlockFailed, onUnlock }: LockScreenProps): Reac
 
   return (
     <LockOverlay>
-      <MessageScreen title="Your journal is locked" message="Open it the same way you unlock your phone.">
+      <MessageScreen title="Your journal is locked" message="Open it as you unlock your phone.">
         <Button label="Unlock" icon="lock" onPress={onUnlock} />
         {hasUnlockFailed && <FieldError message="Your phone couldn’t check that it’s you. Try again." />}
       </MessageScreen>

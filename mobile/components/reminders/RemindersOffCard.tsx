@@ -14,7 +14,7 @@ export function RemindersOffCard(): ReactElement {
         Make time to reflect
       </ThemedText>
       <ThemedText variant="explanation" color="secondaryText" isCentered>
-        Sixfold can send one quiet reminder each day or each week. It never shows anything from your journal.
+        One quiet reminder, each day or each week. It never shows anything from your journal.
       </ThemedText>
     </Card>
   );
