@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ReadingRecord } from '@/domain/reading';
+import type { Reading, ReadingRecord, Tombstone } from '@/domain/reading';
 import { recordSchema } from '@/domain/recordSchema';
 import type { RequestSender } from './client';
 import type { components } from './schema';
@@ -24,10 +24,11 @@ const pullPageSchema: z.ZodType<PullPage> = z.object({
   hasMore: z.boolean(),
 });
 
-export async function pushRecords(sendRequest: RequestSender, readings: ReadingRecord[]): Promise<PushResponse> {
-  const body: components['schemas']['PushRequest'] = { readings };
-  // @ts-expect-error openapi-fetch takes a property whose only type is null, here `deletedAt`, to be read-only.
-  return pushResponseSchema.parse(await sendRequest((client) => client.POST('/sync/push', { body }), SYNC_OPTIONS));
+export async function pushRecords(sendRequest: RequestSender, records: ReadingRecord[]): Promise<PushResponse> {
+  // openapi-fetch's types take a property that can only be null to be read-only, so `deletedAt` is hidden from them.
+  const readings: (Omit<Reading, 'deletedAt'> | Tombstone)[] = records;
+  const body = await sendRequest((client) => client.POST('/sync/push', { body: { readings } }), SYNC_OPTIONS);
+  return pushResponseSchema.parse(body);
 }
 
 /** Returns the records that changed after the cursor `since`, or the first page if it is null. */

@@ -5,7 +5,7 @@ import { isInList } from './bulkSql';
 import type { Session } from './database';
 import { account, readings, tombstones, type SyncState } from './schema';
 
-/** An allowance for the JSON of a record's keys and short fields. */
+/** The approximate size in JSON of a record's keys and short fields. */
 const RECORD_OVERHEAD_BYTES = 500;
 
 type RecordTable = typeof readings | typeof tombstones;
@@ -44,7 +44,7 @@ export async function listPendingRecords(session: Session): Promise<PendingRecor
   const columnSizes = [question, notes, outcome, interpretations, versions].map(
     (column) => sql`octet_length(${column})`,
   );
-  const readingSize = sql<number>`${RECORD_OVERHEAD_BYTES} + ${sql.join(columnSizes, sql` + `)}`;
+  const readingSize = sql<number>`${RECORD_OVERHEAD_BYTES} + ${sql.join(columnSizes, sql.raw(' + '))}`;
   const tombstoneSize = sql<number>`${RECORD_OVERHEAD_BYTES} + octet_length(${tombstones.versions})`;
   return session
     .select({ id: readings.id, estimatedByteCount: readingSize })

@@ -1,14 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import {
-  test as accountTest,
-  createEmail,
-  expect,
-  openConnectedApp,
-  signIn,
-  waitForHeading,
-  waitUntilSynced,
-} from './account';
+import { test as accountTest, createEmail, expect, openConnectedApp, signIn, waitUntilSynced } from './account';
 import { enterReading, getButton, getTextbox, getVisibleText, openFromSidebar } from './actions';
 
 const test = accountTest.extend<{ secondPage: Page }>({
