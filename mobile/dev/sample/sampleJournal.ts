@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { min } from 'date-fns/min';
 import { parse } from 'date-fns/parse';
 import { subDays } from 'date-fns/subDays';
+import { createSeededJournal } from '@/bench/seededJournal';
 import { toReadingTime } from '@/domain/dates';
 import { createReading } from '@/domain/editing';
 import type { Lines } from '@/domain/lines';
@@ -58,8 +59,12 @@ function createSampleReading(entry: SampleEntry, id: string, parentReadingId: st
   return { ...reading, notes: entry.notes ?? '', outcome: entry.outcome ?? '', reviewDate };
 }
 
-/** `extremes` has the longest text and names that a screen must fit; any other name gives a realistic journal. */
+/**
+ * `extremes` has the longest text and names that a screen must fit, and `large` has 10,000 readings over nine years.
+ * Any other `sampleName` gives a realistic journal.
+ */
 export function createSampleJournal(sampleName: string, now: Date): Reading[] {
+  if (sampleName === 'large') return createSeededJournal(10_000, 1);
   const entries: SampleEntry[] = sampleName === 'extremes' ? extremeEntries : journalEntries;
   return entries.map((entry, index) =>
     createSampleReading(entry, getSampleId(index), findParentId(entries, entry), now),
