@@ -1,0 +1,37 @@
+import { enterReading, getButton, getVisibleText, openFromSidebar } from '../actions';
+import { expect, test } from '../fixtures';
+
+test('statistics below three readings', async ({ page, captureState }) => {
+  await page.goto('/statistics');
+  await expect(getVisibleText(page, 'Log a few readings to see patterns')).toBeVisible();
+  await captureState('statistics-empty', { isFullLength: true });
+
+  await openFromSidebar(page, 'Diary');
+  await enterReading(page, { date: '2024-12-22' });
+  await getButton(page, 'Back').click();
+  await openFromSidebar(page, 'Statistics');
+  await expect(page.getByRole('group', { name: 'Total readings: 1' })).toBeVisible();
+  await captureState('statistics-one-reading', { isFullLength: true });
+});
+
+for (const [name, sampleName] of [
+  ['statistics', '1'],
+  ['statistics-three-readings', 'extremes'],
+  ['statistics-large', 'large'],
+]) {
+  test(name, async ({ page, captureState }) => {
+    await page.goto(`/statistics?sample=${sampleName}`);
+    await expect(page.getByRole('heading', { name: 'Readings by month' })).toBeVisible();
+    await captureState(name, { isFullLength: true });
+  });
+}
+
+test('statistics of an earlier year', async ({ page, captureState }) => {
+  await page.goto('/statistics?sample=1');
+  await getButton(page, 'Earlier: A year of practice').click();
+  await expect(getVisibleText(page, 'Your first year')).toBeVisible();
+  await captureState('statistics-earlier-year');
+
+  await page.getByRole('img', { name: /have an outcome note/ }).scrollIntoViewIfNeeded();
+  await captureState('statistics-outcomes');
+});
