@@ -64,7 +64,8 @@ function createSampleReading(entry: SampleEntry, id: string, parentReadingId: st
  * Any other `sampleName` gives a realistic journal.
  */
 export function createSampleJournal(sampleName: string, now: Date): Reading[] {
-  if (sampleName === 'large') return createSeededJournal(10_000, 1);
+  // Notes are most of the bytes, and the preview's SQLite writes slowly.
+  if (sampleName === 'large') return createSeededJournal(10_000, 1).map((reading) => ({ ...reading, notes: '' }));
   const entries: SampleEntry[] = sampleName === 'extremes' ? extremeEntries : journalEntries;
   return entries.map((entry, index) =>
     createSampleReading(entry, getSampleId(index), findParentId(entries, entry), now),
