@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import { ThemedText } from '@/components/ui';
 import type { Statistics } from '@/domain/statistics';
-import { formatInteger, formatShare } from '@/domain/statistics/summaries';
-import { formatCount } from '@/domain/text';
+import { describeOutcomes, formatShare } from '@/domain/statistics/summaries';
 import { spacing, useColors } from '@/theme';
 import { ChartCard } from './ChartCard';
 import { ChartText } from './ChartText';
@@ -37,10 +36,7 @@ export function OutcomeCard({ statistics }: { statistics: Statistics }): ReactEl
   const { outcomeCount, readingCount } = statistics;
   const share = outcomeCount / readingCount;
   return (
-    <ChartCard
-      title="How it unfolded"
-      summary={`You came back to ${formatInteger(outcomeCount)} of ${formatCount(readingCount, 'reading')}`}
-    >
+    <ChartCard title="How it unfolded" summary={describeOutcomes(readingCount, outcomeCount)}>
       <View
         accessible
         role="img"

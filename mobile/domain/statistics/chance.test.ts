@@ -7,10 +7,10 @@ test.each([
   [30, 5, 0.006122],
   [110, 8, 0.02251],
   [128, 7, 0.2403],
-])('in %i casts a maximum of at least %i has a probability within 7%% of %f', (castCount, observedCount, expected) => {
+])('in %i casts a maximum of at least %i has a probability of %f', (castCount, observedCount, expected) => {
   const { tailProbability } = estimateMaximumCount(castCount, observedCount);
 
-  expect(Math.abs(tailProbability / expected - 1)).toBeLessThan(0.07);
+  expect(Number(tailProbability.toPrecision(4))).toBe(expected);
 });
 
 test.each([

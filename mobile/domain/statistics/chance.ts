@@ -2,6 +2,7 @@
 // One model therefore serves a journal that mixes methods.
 import { HEXAGRAMS } from '@/content/hexagrams';
 import { LINE_COUNT } from '../lines';
+import { calculateBinomialCdf, calculateMultinomialMaximumCdf, findQuantile } from './distributions';
 
 const HEXAGRAM_PROBABILITY = 1 / HEXAGRAMS.length;
 const CHANGING_LINE_PROBABILITY = 1 / 4;
@@ -17,19 +18,6 @@ interface ExpectedCount {
   high: number;
 }
 
-/** Returns P(X ≤ k) at index k, for X ~ Binomial(`trialCount`, `probability`). */
-function calculateBinomialCdf(trialCount: number, probability: number): number[] {
-  const logOdds = Math.log(probability / (1 - probability));
-  // P(X = 0) underflows for a large `trialCount`, so the recurrence uses logarithms.
-  let logMass = trialCount * Math.log(1 - probability);
-  const cdf = [Math.exp(logMass)];
-  for (let count = 1; count <= trialCount; count += 1) {
-    logMass += logOdds + Math.log((trialCount - count + 1) / count);
-    cdf.push(Math.min(1, cdf[count - 1] + Math.exp(logMass)));
-  }
-  return cdf;
-}
-
 export function calculateExpectedHexagramCount(castCount: number): number {
   return castCount * HEXAGRAM_PROBABILITY;
 }
@@ -43,22 +31,19 @@ export function calculateExpectedLineCount(castCount: number): ExpectedCount {
   const cdf = calculateBinomialCdf(castCount, CHANGING_LINE_PROBABILITY);
   return {
     mean: castCount * CHANGING_LINE_PROBABILITY,
-    low: cdf.findIndex((probability) => probability >= 0.05),
-    high: cdf.findIndex((probability) => probability >= 0.95),
+    low: findQuantile(cdf, 0.05),
+    high: findQuantile(cdf, 0.95),
   };
 }
 
 /**
  * Describes the count of the most frequent hexagram, whichever it is, in `castCount` fair casts: its median, and the
- * probability that it is at least `observedCount` (1 or more). The 64 counts are treated as independent, an
- * approximation that is closest where `tailProbability` is small.
+ * probability that it is at least `observedCount`. Both parameters must be at least 1.
  */
 export function estimateMaximumCount(
   castCount: number,
   observedCount: number,
 ): { median: number; tailProbability: number } {
-  const cdf = calculateBinomialCdf(castCount, HEXAGRAM_PROBABILITY).map(
-    (probability) => probability ** HEXAGRAMS.length,
-  );
-  return { median: cdf.findIndex((probability) => probability >= 0.5), tailProbability: 1 - cdf[observedCount - 1] };
+  const cdf = calculateMultinomialMaximumCdf(castCount, HEXAGRAMS.length);
+  return { median: findQuantile(cdf, 0.5), tailProbability: 1 - cdf[Math.min(observedCount, cdf.length) - 1] };
 }

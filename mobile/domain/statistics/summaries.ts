@@ -1,3 +1,4 @@
+import { HEXAGRAMS } from '@/content/hexagrams';
 import { formatCount, joinWithAnd } from '../text';
 import {
   calculateExpectedDistinctCount,
@@ -78,11 +79,17 @@ export function describeMaximumChance(castCount: number, observedCount: number):
 }
 
 export function describeDistinctChance(castCount: number, distinctCount: number): string {
+  if (distinctCount === HEXAGRAMS.length) return 'You have met all of them';
   return `You have met ${distinctCount} of them; chance gives about ${formatInteger(calculateExpectedDistinctCount(castCount))}`;
 }
 
 export function describeChangingChance(castCount: number, changingCastCount: number): string {
   return `In ${formatShare(changingCastCount / castCount)} of readings; chance gives ${formatShare(CHANGING_CAST_PROBABILITY)}`;
+}
+
+export function describeOutcomes(readingCount: number, outcomeCount: number): string {
+  if (outcomeCount === 0) return 'Open an earlier reading to write what happened';
+  return `You came back to ${formatInteger(outcomeCount)} of ${formatCount(readingCount, 'reading')}`;
 }
 
 export function describeLineChance(castCount: number): string {
