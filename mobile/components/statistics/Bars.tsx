@@ -16,12 +16,13 @@ interface BarProps {
   /** The count of a bar at full length. */
   maxCount: number;
   isPeak: boolean;
+  /** A whole number: on a phone, `Svg` truncates its size, which would clip the bar. */
   width: number;
 }
 
 function getBarLength(count: number, maxCount: number, maxLength: number): number {
   if (count === 0) return ZERO_BAR_LENGTH;
-  return Math.max(MIN_BAR_LENGTH, scaleLinear([0, maxCount], [0, maxLength])(count));
+  return Math.max(MIN_BAR_LENGTH, scaleLinear().domain([0, maxCount]).rangeRound([0, maxLength])(count));
 }
 
 function getBarColorName(count: number, isPeak: boolean): ColorName {

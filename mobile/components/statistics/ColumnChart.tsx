@@ -31,7 +31,7 @@ export function ColumnChart({ points }: { points: ColumnDataPoint[] }): ReactEle
               count={point.count}
               maxCount={maxCount}
               isPeak={peaks.includes(point)}
-              width={BAR_WIDTH_RATIO * columnWidth}
+              width={Math.floor(BAR_WIDTH_RATIO * columnWidth)}
             />
           </View>
           <ChartText isCentered>{point.columnLabel}</ChartText>

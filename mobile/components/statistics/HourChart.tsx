@@ -18,7 +18,7 @@ export function HourChart({ points }: { points: DataPoint[] }): ReactElement {
   const isStacked = useIsStackedLayout();
   const peaks = findPeaks(points);
   const maxCount = getMaxCount(points);
-  const barWidth = chartWidth / points.length - BAR_GAP;
+  const barWidth = Math.floor(chartWidth / points.length) - BAR_GAP;
   return (
     <View accessible role="img" aria-label={describePoints(points.filter(({ count }) => count > 0))}>
       <ChartText style={styles.gridLabel}>{formatCount(maxCount, 'reading')}</ChartText>

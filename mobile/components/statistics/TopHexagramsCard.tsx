@@ -34,7 +34,7 @@ function HexagramRow({ hexagramNumber, count, maxCount, isPeak }: HexagramRowPro
   const title = formatHexagramTitle(hexagram);
   const countWidth = estimateTextWidth([formatInteger(maxCount)]);
   const availableWidth = chartWidth - FIGURE_WIDTH - countWidth - 2 * spacing.md;
-  const inlineBarWidth = INLINE_BAR_RATIO * availableWidth - spacing.md;
+  const inlineBarWidth = Math.floor(INLINE_BAR_RATIO * availableWidth) - spacing.md;
   const isInline = (1 - INLINE_BAR_RATIO) * availableWidth >= MIN_TITLE_WIDTH * fontScale;
   return (
     <Touchable

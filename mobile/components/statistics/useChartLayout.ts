@@ -17,7 +17,7 @@ export function useChartLayout(): ChartLayout {
   const characterWidth = CHARACTER_WIDTH * textStyles.detail.fontSize * fontScale;
   return {
     // The screen and the card each have `spacing.lg` of padding on both sides.
-    chartWidth: width - 4 * spacing.lg,
+    chartWidth: Math.floor(width) - 4 * spacing.lg,
     estimateTextWidth: (texts) => Math.ceil(characterWidth * Math.max(...texts.map((text) => text.length))),
   };
 }

@@ -1,4 +1,4 @@
-import { calculateExpectedDistinctCount, calculateExpectedLineCount, estimateMaximumCount } from './chance';
+import { calculateExpectedDistinctCount, calculateExpectedLineCount, calculateMaximumChance } from './chance';
 
 // The expected values are exact multinomial probabilities.
 test.each([
@@ -8,7 +8,7 @@ test.each([
   [110, 8, 0.02251],
   [128, 7, 0.2403],
 ])('in %i casts a maximum of at least %i has a probability of %f', (castCount, observedCount, expected) => {
-  const { tailProbability } = estimateMaximumCount(castCount, observedCount);
+  const { tailProbability } = calculateMaximumChance(castCount, observedCount);
 
   expect(Number(tailProbability.toPrecision(4))).toBe(expected);
 });
@@ -19,7 +19,7 @@ test.each([
   [110, 5],
   [10_000, 186],
 ])('in %i casts the most frequent hexagram has a median count of %i', (castCount, expectedMedian) => {
-  expect(estimateMaximumCount(castCount, 1).median).toBe(expectedMedian);
+  expect(calculateMaximumChance(castCount, 1).median).toBe(expectedMedian);
 });
 
 test('64 casts give about 41 distinct hexagrams', () => {

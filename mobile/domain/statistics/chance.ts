@@ -40,7 +40,7 @@ export function calculateExpectedLineCount(castCount: number): ExpectedCount {
  * Describes the count of the most frequent hexagram, whichever it is, in `castCount` fair casts: its median, and the
  * probability that it is at least `observedCount`. Both parameters must be at least 1.
  */
-export function estimateMaximumCount(
+export function calculateMaximumChance(
   castCount: number,
   observedCount: number,
 ): { median: number; tailProbability: number } {

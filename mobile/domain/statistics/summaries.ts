@@ -5,7 +5,7 @@ import {
   calculateExpectedHexagramCount,
   calculateExpectedLineCount,
   CHANGING_CAST_PROBABILITY,
-  estimateMaximumCount,
+  calculateMaximumChance,
 } from './chance';
 import { findPeaks, type DataPoint } from './chartData';
 import { formatEpochDay } from './epochDays';
@@ -68,7 +68,7 @@ function formatJournalShare(probability: number): string {
 
 /** Compares `observedCount`, the count of the most frequent hexagram, with chance. */
 export function describeMaximumChance(castCount: number, observedCount: number): string {
-  const { median, tailProbability } = estimateMaximumCount(castCount, observedCount);
+  const { median, tailProbability } = calculateMaximumChance(castCount, observedCount);
   const medianText = median === 2 ? 'twice' : `about ${formatCount(median, 'time')}`;
   const typicalResult = median === 1 ? 'repeats no hexagram' : `brings some hexagram up ${medianText}`;
   const comparison =
