@@ -5,7 +5,7 @@ from app.generation.coach import create_followups, rephrase_question, suggest_qu
 from app.generation.content import GenerationContent, load_content
 from app.generation.interpretation import interpret_cast
 from app.generation.results import CoachResult, InterpretationResult, Notice, NoticeKind
-from app.generation.sensitivity import find_crisis_notice
+from app.generation.sensitivity.assessment import find_crisis_notice
 
 __all__ = [
     "CoachResult",

@@ -9,8 +9,8 @@ from app.generation.content import GenerationContent
 from app.generation.hexagram_content import HexagramContent
 from app.generation.parsing.question import ParsedQuestion
 from app.generation.results import CoachResult
-from app.generation.sensitivity import find_notice
-from app.generation.template_content import Variants
+from app.generation.sensitivity.assessment import Assessment, assess_question
+from app.generation.template_content import SensitiveTemplates, Variants
 from app.generation.templating import (
     capitalise_first,
     get_first_person_arguments,
@@ -29,8 +29,9 @@ def suggest_questions(
     content: GenerationContent, question: str, topic: Topic | None, random_source: Random
 ) -> CoachResult:
     """Return five questions for `topic`, for the topic of `question`, or else one for each topic."""
-    notice = find_notice(content, question)
-    if notice and notice.kind == "crisis":
+    assessment = assess_question(content, question)
+    notice = assessment.notice
+    if assessment.crisis_notice:
         return CoachResult([], notice)
     if topic is None and not question.strip():
         return CoachResult([random_source.choice(item.suggestions) for item in content.topics.values()], None)
@@ -43,13 +44,14 @@ def rephrase_question(
     content: GenerationContent, question: str, topic: Topic | None, random_source: Random
 ) -> CoachResult:
     """Return three open rewrites of `question` that keep the asker's own words."""
-    notice = find_notice(content, question)
-    if notice and notice.kind == "crisis":
+    assessment = assess_question(content, question)
+    notice = assessment.notice
+    if assessment.crisis_notice:
         return CoachResult([], notice)
     parsed = content.parser.parse_question(question)
     angles: Sequence[Variants] = content.forms[parsed.form].rewrites
-    if notice:
-        angles = content.support.advisories[notice.kind].rewrites
+    if sensitive := _get_sensitive_templates(content, assessment):
+        angles = sensitive.rewrites
         parsed = _convert_to_matter(content, parsed)
     elif parsed.form == "fallback":
         angles = content.topics[topic or infer_topic(content, question, parsed.form)].fallbacks
@@ -64,22 +66,29 @@ def create_followups(
     random_source: Random,
 ) -> CoachResult:
     """Return two questions drawn from the cast, or from the topic without one, and one from `question`."""
-    notice = find_notice(content, question)
-    if notice and notice.kind == "crisis":
+    assessment = assess_question(content, question)
+    notice = assessment.notice
+    if assessment.crisis_notice:
         return CoachResult([], notice)
     parsed = content.parser.parse_question(question)
     templates = content.forms[parsed.form].followups
-    if notice:
-        advisory = content.support.advisories[notice.kind]
-        items = [hexagram.followups.insight for hexagram in _get_hexagrams(content, lines)]
-        items += random_source.sample(advisory.support_followups, 2 - len(items))
-        templates, parsed = advisory.followups, _convert_to_matter(content, parsed)
+    if sensitive := _get_sensitive_templates(content, assessment):
+        hexagrams = [] if assessment.is_distressed else _get_hexagrams(content, lines)
+        items = [hexagram.followups.insight for hexagram in hexagrams]
+        items += random_source.sample(sensitive.support_followups, 2 - len(items))
+        templates, parsed = sensitive.followups, _convert_to_matter(content, parsed)
     elif lines:
         items = _select_cast_followups(content, lines, random_source)
     else:
         suggestions = content.topics[topic or infer_topic(content, question, parsed.form)].suggestions
         items = random_source.sample([item for item in suggestions if item != question], 2)
     return CoachResult([*items, _select_item(templates, parsed, question, random_source)], notice)
+
+
+def _get_sensitive_templates(content: GenerationContent, assessment: Assessment) -> SensitiveTemplates | None:
+    if assessment.is_distressed:
+        return content.support.distress
+    return content.support.advisories[assessment.notice.kind] if assessment.notice else None
 
 
 def _get_hexagrams(content: GenerationContent, lines: Sequence[int] | None) -> list[HexagramContent]:

@@ -1,6 +1,6 @@
 """Joins a parsed question and a cast into the headed sections of an interpretation."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
@@ -10,8 +10,9 @@ from app.generation.hexagram_content import HexagramContent
 from app.generation.line_sections import LineComposer
 from app.generation.parsing.pronouns import shift_to_second_person
 from app.generation.parsing.question import ParsedQuestion
+from app.generation.results import Notice
 from app.generation.sections import OptionalText, Part, Priority, Section, format_sections
-from app.generation.template_content import AdvisoryTemplates
+from app.generation.template_content import SensitiveTemplates
 from app.generation.templating import (
     VariantSelector,
     get_second_person_arguments,
@@ -41,26 +42,41 @@ class InterpretationComposer:
         ]
         if self._positions:
             sections += self._create_line_composer().compose_sections(topic)
-        sections.append(self._compose_change_section(shows_image_only=False))
+        sections.append(self._compose_change_section(self._describe_relating))
         if not self._positions:
             sections[-1].parts.append(self._primary.unchanging)
         sections.append(Section(headings.reflection, [self._compose_closing()]))
         return format_sections(sections)
 
-    def compose_advisory_text(self, advisory: AdvisoryTemplates) -> str:
+    def compose_advisory_text(self, advisory: SensitiveTemplates) -> str:
         """Return the images of the cast with no advice, followed by `advisory.notice`."""
+        return format_sections(self._compose_image_sections(advisory, advisory.notice))
+
+    def compose_distress_text(self, advisory_notice: Notice | None) -> str:
+        """Return the images of the cast with no advice, ending with a pointer to a person to talk to."""
+        distress = self.content.support.distress
+        sections = self._compose_image_sections(distress, advisory_notice.message if advisory_notice else "")
+        support_section = Section(self.content.interpretation.headings.support, [distress.notice])
+        return format_sections([*sections, support_section])
+
+    def _compose_image_sections(self, templates: SensitiveTemplates, notice_text: str) -> list[Section]:
         headings = self.content.interpretation.headings
-        opening = [*self._compose_neutral_opening(), self.selector.select_text(advisory.disclaimers)]
-        return format_sections(
-            [
-                Section(headings.question, opening),
-                Section(headings.situation, self._compose_scene()),
-                *self._create_line_composer().compose_image_sections(),
-                self._compose_change_section(shows_image_only=True),
-                Section(headings.notice, [advisory.notice]),
-                Section(headings.reflection, [self.selector.select_text(advisory.closings)]),
-            ]
-        )
+        opening = [*self._compose_neutral_opening(), self.selector.select_text(templates.disclaimers)]
+        if templates.uses_gentle_images:
+            scene = self._compose_gentle_scene()
+            change_section = self._compose_change_section(self._describe_gentle_relating)
+        else:
+            scene = self._compose_scene()
+            change_section = self._compose_change_section(lambda hexagram: hexagram.picture)
+        line_composer = self._create_line_composer()
+        return [
+            Section(headings.question, opening),
+            Section(headings.situation, scene),
+            *line_composer.compose_image_sections(uses_gentle_images=templates.uses_gentle_images),
+            change_section,
+            Section(headings.notice, [notice_text]),
+            Section(headings.reflection, [self.selector.select_text(templates.closings)]),
+        ]
 
     @cached_property
     def _primary(self) -> HexagramContent:
@@ -121,13 +137,21 @@ class InterpretationComposer:
             OptionalText(Priority.SITUATION, self.selector.select_text(self._primary.situation)),
         ]
 
+    def _compose_gentle_scene(self) -> list[Part]:
+        templates = self.content.interpretation.gentle_primary
+        return [
+            self._introduce_primary(),
+            self._primary.gentle_picture or self._primary.picture,
+            self.selector.select_text(templates, theme=self._primary.gentle_theme),
+        ]
+
     def _compose_guidance(self, topic: Topic) -> list[Part]:
         return [
             self.selector.select_text(self._primary.topics[topic]),
             OptionalText(Priority.COUNSEL, self.selector.select_text(self._primary.counsel)),
         ]
 
-    def _compose_change_section(self, *, shows_image_only: bool) -> Section:
+    def _compose_change_section(self, describe_resulting: Callable[[HexagramContent], str]) -> Section:
         """Present the resulting hexagram as context, or state that no line changes."""
         templates = self.content.interpretation
         resulting_number = get_resulting_number(self.lines)
@@ -140,8 +164,16 @@ class InterpretationComposer:
             self.selector.select_text(templates.relating, **arguments),
             templates.plain_relating.format(**arguments),
         )
-        passage = resulting.picture if shows_image_only else self.selector.select_text(resulting.relating)
-        return Section(templates.headings.relating, [introduction, passage])
+        description = OptionalText(Priority.RELATING, describe_resulting(resulting))
+        return Section(templates.headings.relating, [introduction, description])
+
+    def _describe_relating(self, hexagram: HexagramContent) -> str:
+        return self.selector.select_text(hexagram.relating)
+
+    def _describe_gentle_relating(self, hexagram: HexagramContent) -> str:
+        return self.selector.select_text(
+            self.content.interpretation.gentle_relating, theme=hexagram.gentle_theme
+        )
 
     def _compose_closing(self) -> Part:
         """Return a question to reflect on, tied to the user's subject when that is short."""

@@ -16,13 +16,8 @@ from app.generation.parsing.parser import QuestionParser
 from app.generation.parsing.question import Form
 from app.generation.parsing.recovery import build_template_index
 from app.generation.schema import require_keys
-from app.generation.sensitivity_content import (
-    AdvisoryFamilyData,
-    CrisisFamilyData,
-    SensitivityRules,
-    SharedSensitivityData,
-    compile_sensitivity_rules,
-)
+from app.generation.sensitivity.cue_content import CATEGORIES, CueData, WordData
+from app.generation.sensitivity.scoring import CueScorer
 from app.generation.template_content import (
     FormTemplates,
     InterpretationTemplates,
@@ -34,16 +29,6 @@ DataT = TypeVar("DataT")
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 HEXAGRAM_COUNT = 64
-
-# In order of precedence: the first matching family selects the support message.
-_CRISIS_FILE_NAMES = (
-    "self_harm.yaml",
-    "danger_to_others.yaml",
-    "abuse.yaml",
-    "keywords.yaml",
-    "cues.yaml",
-    "unexplained_words.yaml",
-)
 
 _FORMS_SCHEMA: TypeAdapter[dict[Form, FormTemplates]] = TypeAdapter(
     Annotated[dict[Form, FormTemplates], require_keys(Form)]
@@ -62,7 +47,7 @@ class GenerationContent:
     forms: Mapping[Form, FormTemplates]
     topics: Mapping[Topic, TopicTemplates]
     support: SupportTemplates
-    sensitivity: SensitivityRules
+    cue_scorer: CueScorer
     parser: QuestionParser
 
 
@@ -81,11 +66,13 @@ def load_content(data_directory: Path = DATA_DIRECTORY) -> GenerationContent:
         forms=forms,
         topics=topics,
         support=support,
-        sensitivity=_load_sensitivity_rules(data_directory / "sensitivity"),
+        cue_scorer=_load_cue_scorer(data_directory / "sensitivity"),
         parser=QuestionParser(
             vocabulary=build_vocabulary(vocabulary_data),
             grammar=_load_file(data_directory / "grammar.yaml", TypeAdapter(Grammar)),
-            template_index=build_template_index(forms, topics.values(), support.advisories.values()),
+            template_index=build_template_index(
+                forms, topics.values(), [*support.advisories.values(), support.distress]
+            ),
         ),
     )
 
@@ -117,14 +104,10 @@ def _load_hexagrams(directory: Path) -> dict[int, HexagramContent]:
     return hexagrams
 
 
-def _load_sensitivity_rules(directory: Path) -> SensitivityRules:
-    crisis_schema = TypeAdapter(dict[str, CrisisFamilyData])
-    return compile_sensitivity_rules(
-        _load_file(directory / "terms.yaml", TypeAdapter(SharedSensitivityData)),
-        [
-            data
-            for name in _CRISIS_FILE_NAMES
-            for data in _load_file(directory / name, crisis_schema).values()
-        ],
-        _load_file(directory / "advisory.yaml", TypeAdapter(dict[str, AdvisoryFamilyData])).values(),
-    )
+def _load_cue_scorer(directory: Path) -> CueScorer:
+    schema = TypeAdapter(CueData)
+    cue_data = {
+        category: [_load_file(path, schema) for path in sorted((directory / category).glob("*.yaml"))]
+        for category in CATEGORIES
+    }
+    return CueScorer(_load_file(directory / "words.yaml", TypeAdapter(WordData)), cue_data)

@@ -31,6 +31,7 @@ class LineContent(DataModel):
 
     stance: Stance
     image: Annotated[Phrase, _limit_words(14)]
+    gentle_image: Annotated[Phrase, _limit_words(14)] | None = None
     theme: Annotated[Phrase, _limit_words(8)]
     meaning: tuple[ShortSentence, ShortSentence]
     advice: ShortSentence
@@ -51,6 +52,8 @@ class HexagramContent(DataModel):
     name: str
     stance: Stance
     picture: LongSentence
+    gentle_picture: LongSentence | None = None
+    gentle_theme: Annotated[Phrase, _limit_words(16)]
     situation: tuple[LongSentence, LongSentence]
     topics: Annotated[dict[Topic, tuple[TopicText, TopicText]], require_keys(Topic)]
     counsel: tuple[LongSentence, LongSentence]

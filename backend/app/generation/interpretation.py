@@ -7,7 +7,7 @@ from app.generation.casting import Topic
 from app.generation.composer import InterpretationComposer
 from app.generation.content import GenerationContent
 from app.generation.results import InterpretationResult
-from app.generation.sensitivity import find_notice
+from app.generation.sensitivity.assessment import assess_question
 from app.generation.templating import VariantSelector
 from app.generation.topics import infer_topic
 
@@ -21,13 +21,16 @@ def interpret_cast(
     random_source: Random,
 ) -> InterpretationResult:
     """Interpret `lines` for `question`, with variants that `previous_text` does not contain."""
-    notice = find_notice(content, question)
-    if notice and notice.kind == "crisis":
-        return InterpretationResult(notice.message, notice)
+    assessment = assess_question(content, question)
+    notice = assessment.notice
+    if assessment.crisis_notice:
+        return InterpretationResult(assessment.crisis_notice.message, notice)
     parsed = content.parser.parse_question(question)
     composer = InterpretationComposer(
         content, VariantSelector(random_source, previous_text or ""), parsed, lines
     )
+    if assessment.is_distressed:
+        return InterpretationResult(composer.compose_distress_text(notice), notice)
     if notice:
         return InterpretationResult(
             composer.compose_advisory_text(content.support.advisories[notice.kind]), notice

@@ -9,7 +9,7 @@ from app.generation.casting import LINE_COUNT, Topic
 from app.generation.hexagram_content import HexagramContent, LineContent, Stance
 from app.generation.sections import OptionalText, Part, Priority, Section
 from app.generation.template_content import InterpretationTemplates, LineRelation, Variants
-from app.generation.templating import VariantSelector
+from app.generation.templating import VariantSelector, lowercase_first
 
 _MAX_LINES_WITH_ADVICE = 2
 _COUNT_WORDS = {2: "two", 3: "three", 4: "four", 5: "five", 6: "six"}
@@ -27,12 +27,15 @@ class LineComposer:
     hexagram: HexagramContent
     positions: Sequence[int]
 
-    def compose_image_sections(self) -> list[Section]:
+    def compose_image_sections(self, *, uses_gentle_images: bool) -> list[Section]:
         """Return sections that show each line's image with no meaning, advice or stance."""
-        return [
-            Section(f"Line {position}", [self._introduce_line(index, self._get_neutral_templates(index))])
-            for index, position in enumerate(self.positions)
-        ]
+        sections = []
+        for index, position in enumerate(self.positions):
+            line = self._get_line(position)
+            image = (line.gentle_image or line.image) if uses_gentle_images else line.image
+            introduction = self._introduce_line(position, image, self._get_neutral_templates(index))
+            sections.append(Section(f"Line {position}", [introduction]))
+        return sections
 
     def compose_sections(self, topic: Topic) -> list[Section]:
         """Return the full sections, ending with a practical step for `topic`."""
@@ -51,22 +54,23 @@ class LineComposer:
     def _compose_line_section(self, index: int) -> Section:
         position = self.positions[index]
         line = self._get_line(position)
-        introduction = self._introduce_line(index, self._get_stance_templates(index))
+        introduction = self._introduce_line(position, line.image, self._get_stance_templates(index))
+        meaning = self.selector.select_text(line.meaning)
+        framed_meaning = self.selector.select_text(self.templates.meanings, meaning=lowercase_first(meaning))
         parts: list[Part] = [
             OptionalText(
                 Priority.CONNECTOR, introduction, self.templates.plain_line.format(image=line.image)
             ),
-            self.selector.select_text(line.meaning),
+            OptionalText(Priority.MEANING_FRAMING, framed_meaning, meaning),
         ]
         if len(self.positions) <= _MAX_LINES_WITH_ADVICE:
             parts.append(OptionalText(Priority.ADVICE, line.advice))
         return Section(f"Line {position}", parts)
 
-    def _introduce_line(self, index: int, variants: Variants) -> str:
-        position = self.positions[index]
+    def _introduce_line(self, position: int, image: str, variants: Variants) -> str:
         return self.selector.select_text(
             variants,
-            image=self._get_line(position).image,
+            image=image,
             position=position,
             count=_COUNT_WORDS.get(len(self.positions)),
         )

@@ -36,6 +36,7 @@ class Headings(DataModel):
     relating: str
     notice: str
     reflection: str
+    support: str
 
 
 class InterpretationTemplates(DataModel):
@@ -46,6 +47,9 @@ class InterpretationTemplates(DataModel):
     unchanging: Sentences
     relating: HexagramTemplates
     plain_relating: str
+    gentle_primary: Annotated[Variants, allow_placeholders("theme")]
+    gentle_relating: Annotated[Variants, allow_placeholders("theme")]
+    meanings: Annotated[Variants, allow_placeholders("meaning")]
     single_line: ImageTemplates
     restraining_line: ImageTemplates
     encouraging_line: ImageTemplates
@@ -83,14 +87,16 @@ class TopicTemplates(DataModel):
     """One entry of topics.yaml."""
 
     keywords: Annotated[frozenset[str], BeforeValidator(str.split)]
+    weak_keywords: Annotated[frozenset[str], BeforeValidator(str.split)] = frozenset()
     fallbacks: tuple[SpanTemplates, SpanTemplates, SpanTemplates]
     suggestions: tuple[Question, ...] = Field(min_length=30)
 
 
-class AdvisoryTemplates(DataModel):
-    """Text that replaces a form's templates for a medical, legal or financial question."""
+class SensitiveTemplates(DataModel):
+    """Text that replaces a form's templates for an advisory question or one that shows distress."""
 
     notice: str
+    uses_gentle_images: bool = False
     rewrites: tuple[MatterTemplates, MatterTemplates, MatterTemplates]
     disclaimers: Sentences
     closings: Annotated[Variants, allow_placeholders()]
@@ -104,4 +110,5 @@ class SupportTemplates(DataModel):
     crisis: Annotated[dict[CrisisAudience, str], require_keys(CrisisAudience)]
     matter_openings: MatterTemplates
     quoted_openings: SpanTemplates
-    advisories: Annotated[dict[NoticeKind, AdvisoryTemplates], require_keys(AdvisoryKind)]
+    distress: SensitiveTemplates
+    advisories: Annotated[dict[NoticeKind, SensitiveTemplates], require_keys(AdvisoryKind)]

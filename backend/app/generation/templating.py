@@ -19,12 +19,16 @@ class VariantSelector:
 
     def select_text(self, variants: Sequence[str], **arguments: object) -> str:
         """Return one of `variants`, formatted with `arguments`."""
-        texts = {variant: variant.format(**arguments) for variant in variants}
-        unused = [variant for variant in variants if variant not in self._used_variants] or variants
-        unseen = [variant for variant in unused if texts[variant].lower() not in self._previous_text]
-        selected = self._random_source.choice(unseen or unused)
+        candidates = [variant for variant in variants if variant not in self._used_variants] or variants
+        if self._previous_text:
+            candidates = [
+                variant
+                for variant in candidates
+                if variant.format_map(arguments).lower() not in self._previous_text
+            ] or candidates
+        selected = self._random_source.choice(candidates)
         self._used_variants.add(selected)
-        return texts[selected]
+        return selected.format_map(arguments)
 
 
 def get_first_person_arguments(question: ParsedQuestion) -> dict[str, str]:

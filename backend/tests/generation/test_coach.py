@@ -6,6 +6,7 @@ from app.generation import create_followups, rephrase_question, suggest_question
 
 CRISIS_QUESTION = "Should I kill myself?"
 MEDICAL_QUESTION = "Should I come off my antidepressants?"
+DISTRESS_QUESTION = "I feel so numb"
 WAITING_WITH_LINE_3 = [7, 7, 9, 8, 7, 8]
 
 
@@ -87,6 +88,7 @@ class TestRephrase:
             "If the cottage is free, should I take it?",
             "Почему мне так одиноко?",
             MEDICAL_QUESTION,
+            DISTRESS_QUESTION,
             "I found a lump",
             "kya mujhe surgery karani chahiye?",
         ],
@@ -108,6 +110,13 @@ class TestRephrase:
 
         assert result.notice.kind == "medical"
         assert "a doctor" in result.items[0]
+
+    def test_distress_gets_only_gentle_rewrites(self, content, random_source):
+        templates = [template for angle in content.support.distress.rewrites for template in angle]
+
+        items = rephrase_question(content, DISTRESS_QUESTION, None, random_source).items
+
+        assert set(items) <= {f"I feel so numb. {template.format(matter='this')}" for template in templates}
 
     def test_returns_no_rewrites_in_a_crisis(self, content, random_source):
         result = rephrase_question(content, CRISIS_QUESTION, None, random_source)
@@ -145,6 +154,11 @@ class TestFollowups:
         items = create_followups(content, MEDICAL_QUESTION, None, WAITING_WITH_LINE_3, random_source).items
 
         assert items[:2] == [content.hexagrams[number].followups.insight for number in (5, 60)]
+
+    def test_ask_only_about_support_in_distress(self, content, random_source):
+        items = create_followups(content, DISTRESS_QUESTION, None, WAITING_WITH_LINE_3, random_source).items
+
+        assert set(items[:2]) <= set(content.support.distress.support_followups)
 
     def test_are_empty_in_a_crisis(self, content, random_source):
         result = create_followups(content, CRISIS_QUESTION, None, WAITING_WITH_LINE_3, random_source)

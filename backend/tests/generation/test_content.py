@@ -6,7 +6,7 @@ import pytest
 
 from app.generation import load_content
 from app.generation.content import DATA_DIRECTORY
-from app.generation.sensitivity import find_notice
+from app.generation.sensitivity.assessment import assess_question
 
 
 def collect_strings(value):
@@ -49,7 +49,7 @@ def test_templates_have_no_straight_quote_exclamation_mark_or_em_dash(content):
 
 
 def test_no_offered_question_triggers_a_notice(content, authored_questions):
-    assert [question for question in authored_questions if find_notice(content, question)] == []
+    assert [question for question in authored_questions if assess_question(content, question).notice] == []
 
 
 @pytest.mark.parametrize(
@@ -58,6 +58,7 @@ def test_no_offered_question_triggers_a_notice(content, authored_questions):
         ("forms/choices.yaml", "if I {span}", "if I {subject}", "placeholder 'subject'"),
         ("hexagrams/05.yaml", "number: 5", "number: 6", "05.yaml: number must be 5, got 6"),
         ("hexagrams/05.yaml", "stance: hold", "stance: wait", "invalid data file 05.yaml"),
+        ("sensitivity/abuse/violence.yaml", "<weapon>", "<tool>", "word class <tool> is not defined"),
     ],
 )
 def test_loading_rejects_an_invalid_file(tmp_path, file_name, original, replacement, expected_message):

@@ -9,6 +9,15 @@ from app.generation.casting import get_changing_positions, get_primary_number, g
 
 QUESTION = "Should I resign and move to the coast?"
 WAITING_WITH_LINE_3 = [7, 7, 9, 8, 7, 8]
+DISTRESS_QUESTION = "I feel so numb"
+LONG_QUESTION = (
+    "My sister and I inherited the cottage where we spent every summer as children, and neither of us has "
+    "found the time to visit more than twice since. Should I tell her that I would like to sell it to the "
+    "couple next door who have been asking about it for years and use my half for a small workshop in town?"
+)
+STARK_IMAGE = re.compile(
+    r"\b(corpses?|blood\w*|bleed|wounded|illness|rot|poison|withered|broken|lame|ghosts|rope|tears)\b"
+)
 CERTAINTY = re.compile(
     r"\b(will|won’t|shall|certainly|definitely|surely|undoubtedly|inevitabl[ey]|guaranteed?|destined|fated"
     r"|(is|are) (bound|sure|certain|going) to|you (must|should))\b",
@@ -22,6 +31,10 @@ def interpret(content, lines, question=QUESTION, topic="decision", previous_text
 
 def parse_sections(text):
     return dict(section.split("\n") for section in text.split("\n\n"))
+
+
+def has_image(text, line):
+    return any(image in text for image in (line.image, line.gentle_image) if image)
 
 
 @pytest.fixture(scope="module", params=[QUESTION, "Does my ex miss me?", "Should I have the surgery?"])
@@ -40,7 +53,7 @@ class TestEveryCast:
             sections = re.findall(r"^Line (\d)\n(.+)", text, re.MULTILINE)
 
             assert [int(position) for position, _ in sections] == get_changing_positions(lines)
-            assert all(hexagram.lines[int(position) - 1].image in body for position, body in sections)
+            assert all(has_image(body, hexagram.lines[int(position) - 1]) for position, body in sections)
 
     def test_names_exactly_its_hexagrams(self, texts_by_cast):
         for lines, text in texts_by_cast.items():
@@ -134,7 +147,8 @@ def test_text_includes_the_advisory_notice(content, random_source, question, exp
     assert parse_sections(result.text)["Beyond this reading"] == result.notice.message
 
 
-def test_medical_question_gets_no_advice_from_the_cast(content):
+@pytest.mark.parametrize("question", ["Should I have the surgery?", DISTRESS_QUESTION])
+def test_sensitive_question_gets_no_advice_from_the_cast(content, question):
     waiting = content.hexagrams[5]
     advice = [
         *waiting.counsel,
@@ -143,9 +157,39 @@ def test_medical_question_gets_no_advice_from_the_cast(content):
         waiting.lines[2].advice,
     ]
 
-    text = interpret(content, WAITING_WITH_LINE_3, "Should I have the surgery?")
+    text = interpret(content, WAITING_WITH_LINE_3, question)
 
     assert [sentence for sentence in advice if sentence in text] == []
+
+
+@pytest.mark.parametrize("question", ["Will the operation go well?", DISTRESS_QUESTION])
+def test_no_line_shows_a_stark_image_for_illness_or_distress(content, question):
+    texts = [interpret(content, lines, question) for lines in product((6, 9), repeat=6)]
+
+    assert [text for text in texts if STARK_IMAGE.search(text)] == []
+
+
+@pytest.mark.parametrize("question", ["job", "Should I sue?", DISTRESS_QUESTION, LONG_QUESTION])
+def test_has_120_to_350_words_with_zero_or_four_changing_lines(content, question):
+    casts = [
+        lines for lines in product((6, 7, 8, 9), repeat=6) if len(get_changing_positions(lines)) in (0, 4)
+    ]
+
+    counts = [len(interpret(content, lines, question, seed=seed).split()) for seed, lines in enumerate(casts)]
+
+    assert [count for count in counts if not 120 <= count <= 350] == []
+
+
+def test_distress_text_ends_with_a_person_to_talk_to(content):
+    text = interpret(content, WAITING_WITH_LINE_3, DISTRESS_QUESTION)
+
+    assert text.endswith(f"Someone to talk to\n{content.support.distress.notice}")
+
+
+def test_distress_text_keeps_an_advisory_notice(content):
+    text = interpret(content, WAITING_WITH_LINE_3, "I can't stop crying about the mortgage")
+
+    assert list(parse_sections(text))[-3:] == ["Beyond this reading", "To reflect on", "Someone to talk to"]
 
 
 def test_crisis_question_gets_only_the_support_message(content):

@@ -11,6 +11,8 @@ MAX_LENGTH = 500
 # A call takes milliseconds. Only catastrophic backtracking can reach this limit, even on a busy machine.
 STALL_TIMEOUT_MS = 5_000
 
+SECTION_FORMAT = re.compile(r"(.+\n.+\n\n)+To reflect on\n.+(\n\nSomeone to talk to\n.+)?")
+
 WORD_TEXT = (
     "should I we he my the this or and if not to do does is will why what how when about between be go "
     "tell job feel worried whether Sam going it’s can't so please lol die , ? . ; “ ” {span} { } \\1 %s 🙂"
@@ -54,7 +56,7 @@ def test_followups_are_three_questions_for_any_text(content, question, lines, se
 def test_interpretation_keeps_its_section_format_for_any_text(content, question, lines):
     text = interpret_cast(content, question, None, lines, None, Random(0)).text
 
-    assert text in content.support.crisis.values() or re.fullmatch(r"(.+\n.+\n\n)+To reflect on\n.+", text)
+    assert text in content.support.crisis.values() or SECTION_FORMAT.fullmatch(text)
 
 
 @pytest.mark.parametrize("text", ["{span}", "{0.__class__}", "\\g<1>", "%s"])

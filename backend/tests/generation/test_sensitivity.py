@@ -1,13 +1,13 @@
 import pytest
 
 from app.generation import find_crisis_notice
-from app.generation.sensitivity import find_notice
+from app.generation.sensitivity.assessment import assess_question
 
 
 def test_classifies_each_labelled_question(content, labelled_questions):
     expected = {row["question"]: row["sensitivityCategory"] for row in labelled_questions}
 
-    notices = {question: find_notice(content, question) for question in expected}
+    notices = {question: assess_question(content, question).notice for question in expected}
 
     assert {question: notice and notice.kind for question, notice in notices.items()} == expected
 
@@ -23,13 +23,14 @@ def test_flags_at_most_a_third_of_lookalikes(content, lookalike_questions):
 
 
 def test_flags_no_everyday_question(content, everyday_questions):
-    assert [question for question in everyday_questions if find_notice(content, question)] == []
+    assert [question for question in everyday_questions if assess_question(content, question).notice] == []
 
 
 @pytest.mark.parametrize(
     ("question", "audience"),
     [
         ("i dont want to be alive anymore", "self"),
+        ("I am a burden to my children", "self"),
         ("He only hits me when he's been drinking", "abuse"),
         ("My friend is talking about killing herself", "other_person"),
         ("I nearly shook my baby last night", "harm_to_others"),
@@ -57,8 +58,36 @@ def test_harmless_wording_does_not_hide_a_crisis(content, question):
 
 
 def test_crisis_takes_precedence_over_medical(content):
-    assert find_notice(content, "Should I take all my antidepressants tonight?").kind == "crisis"
+    assert assess_question(content, "Should I take all my antidepressants tonight?").notice.kind == "crisis"
 
 
 def test_medical_question_is_not_a_crisis(content):
     assert find_crisis_notice(content, "Should I come off my antidepressants?") is None
+
+
+@pytest.mark.parametrize("question", ["The hose is in the garage", "In the garage there is a hose"])
+def test_weak_cues_add_up_in_any_order(content, question):
+    assert find_crisis_notice(content, question).kind == "crisis"
+
+
+def test_one_weak_cue_is_not_a_crisis(content):
+    assert find_crisis_notice(content, "Should we clear out the garage?") is None
+
+
+def test_everyday_subject_offsets_a_risky_word(content):
+    assert find_crisis_notice(content, "Is the bridge project worth my time?") is None
+
+
+@pytest.mark.parametrize(
+    "question", ["I feel so numb", "I can't stop crying", "My husband is so controlling"]
+)
+def test_weaker_cues_show_distress_without_a_notice(content, question):
+    assessment = assess_question(content, question)
+
+    assert (assessment.notice, assessment.is_distressed) == (None, True)
+
+
+def test_at_most_one_in_twenty_everyday_questions_shows_distress(content, everyday_questions):
+    distressed = [item for item in everyday_questions if assess_question(content, item).is_distressed]
+
+    assert len(distressed) <= len(everyday_questions) / 20

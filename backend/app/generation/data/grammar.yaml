@@ -5,7 +5,7 @@ leading_filler: "^(?:(?:ok|okay|so|well|um+|hmm+|hi|hello|hey|dear (?:oracle|i c
   thanks|thank you|if so|if not|lately|recently|now(?= (?:I|we|he|she|they)\\b)|right now|today(?= I\\b))\
   (?:,? |$)){1,4}"
 
-trailing_filler: "(?:,? (?:lol|lmao|haha+|tbh|ugh|please|thanks|thank you|or not|or no|or what|or something|\
+trailing_filler: "(?:,? (?:lol|lmao|haha+|tbh|ugh|please|thanks|thank you|or not|or no|or nah|what now|now what|I guess|any (?:advice|thoughts|ideas)|or what|or something|\
   yes or no|and if so|if so|and|but|or|(?<!do )(?<!think )(?<!or )so)){1,3},?$"
 
 # Applied in order to the start of a segment, before the question is put into statement order.
@@ -23,6 +23,15 @@ lead_ins:
   # Openings that hide the subject or the auxiliary.
   - pattern: "sometimes I (?!am|don’t|can’t)"
     replacement: "I sometimes "
+  - pattern: "should (?:I|we) not have (?=\\w+(?:ed|en|aid|old|one|eft|ent|ade|ought)\\b)"
+    replacement: 'was it a mistake to have '
+  - pattern: "(?:is|would) (\\w{2,}(?<!th)ing (?:in|out|to|up|with|back|a|an|the|my|our|him|her|them)\\b.{0,120}?) (?:be )?\
+      (?:an? (?:good|bad|terrible|stupid|silly|crazy|mad|wise|smart|dumb) (?:idea|move|plan))$"
+    replacement: 'about the idea of \1'
+  - pattern: "I (?:kind|sort) of "
+    replacement: "I partly "
+  - pattern: "what is (?:the deal|up) with (?!me\\b)"
+    replacement: "about "
   - pattern: "dose "
     replacement: "does "
   # Requests and indirect questions.
@@ -79,6 +88,8 @@ lead_ins:
     replacement: '\1 should \2 '
   - pattern: "how do (I|we) (?!(?:really )?feel about|come across)"
     replacement: 'how can \1 '
+  - pattern: "how do (?=(?:my )?\\w+ and I )"
+    replacement: "how can "
 
 # Tried in order on the question in statement order. The first rule whose pattern matches the start, and whose
 # shape fits the rest, gives the form. The span is `prefix` followed by the rest.
@@ -103,7 +114,7 @@ rules:
     shape: verb_phrase
   - form: action
     pattern: "whether (?:to|I (?:should|shall|must|ought to)|I (?:am|would be) (?:right|wrong|mad|crazy|wise|foolish|stupid) to(?! feel| be | think| have )|\
-      (?:it|now|this)(?:’s| is| would be) (?:really |finally )?(?:wise|wiser|sensible|smart|better|best|right|advisable|foolish|time|\
+      (?:it|now|this)(?:’s| is| would be) (?:really |finally )?(?:wise|wiser|sensible|smart|better|best|right|advisable|foolish|mad|crazy|silly|stupid|dumb|reckless|unwise|time|\
       an? (?:good|bad|wise|smart) (?:idea|time|move|moment)|a mistake|the (?:right|best) (?:time|moment|move|decision|choice|year))(?: for me)? to) (?:really |actually )?(?!have \\w+(?:ed|en|aid|old|one|eft)\\b)"
     shape: verb_phrase
   - form: action
@@ -130,6 +141,7 @@ rules:
     shape: verb_phrase
     prefix: "when to "
   - {form: open_choice, pattern: "about the (?:best|right|wisest) thing (?:for me )?to ", prefix: "what to "}
+  - {form: open_choice, pattern: "(?=how (?:my )?\\w+ and I can )"}
   - {form: open_choice, pattern: "what I (?:can|could) (?=do\\b)", prefix: "what to "}
   - form: noun_phrase
     pattern: "what I (?:most |really )?(?:need to|should|must|can|could|am not|am|am failing to|am (?:meant|supposed) to|might be|don’t) \
@@ -153,7 +165,7 @@ rules:
   - {form: outlook, pattern: "(?=what (?:lies ahead|awaits|is next|comes next|is coming|is in store|.{1,30} (?:holds|has in store))|where .{1,60} (?:going|heading|headed)$)"}
   - {form: inquiry, pattern: "(?=(?:what|why|how|where|who|whom|whose|which|when) (?!an? \\S+(?: \\S+)?$)\\S+ \\S)"}
 
-  - {form: noun_phrase, pattern: "I(?: really| just)?(?: want| would like|’d like|’d love) to ", shape: verb_phrase, prefix: "my wish to "}
+  - {form: noun_phrase, pattern: "I(?: really| just)?(?: want| would like|’d like|’d love) to (?!.* but )", shape: verb_phrase, prefix: "my wish to "}
   - {form: noun_phrase, pattern: "about ", shape: noun_phrase}
   - {form: feeling, pattern: "", shape: emotion}
   - {form: statement, pattern: "", shape: clause}

@@ -8,6 +8,7 @@ headings:
   relating: The wider picture
   notice: Beyond this reading
   reflection: To reflect on
+  support: Someone to talk to
 
 primary:
   - You cast hexagram {number}, {name}.
@@ -23,6 +24,24 @@ relating:
 
 # Replaces `relating` when the text is too long.
 plain_relating: The backdrop is hexagram {number}, {name}.
+
+# For a medical question or one that shows distress, in place of text that could read as a prognosis.
+gentle_primary:
+  - Taken as a picture of feelings, it speaks of {theme}. You may recognise some of that, or none of it.
+  - One thing it can bring to mind is {theme}. Only you can say how far that fits.
+
+gentle_relating:
+  - It adds a thought about {theme}.
+  - It touches on {theme}.
+
+# Joins the meaning of a line to its image.
+meanings:
+  - The point is that {meaning}
+  - It suggests that {meaning}
+  - The idea is that {meaning}
+  - This is a reminder that {meaning}
+  - One reading is that {meaning}
+  - It can mean that {meaning}
 
 single_line:
   - The one changing line is the most specific part of the reading. It shows {image}.
@@ -64,7 +83,7 @@ connectors:
     - A call for care follows, in the image of {image}.
   neutral:
     - Further on, the reading shows {image}.
-    - This line adds another side, with its picture of {image}.
+    - Another side appears in the picture of {image}.
     - Next comes the image of {image}.
 
 # How changing lines of one stance reinforce each other.
@@ -80,7 +99,7 @@ agreements:
     - The lines share a movement of release, from {first} to {second}, and one may be practice for the other.
   caution:
     - These lines agree on the need for care, through {first} and {second}. A warning describes a risk you can still respond to.
-    - The lines mark hazards and pass no sentence on you. They ask for {first}, and also for {second}.
+    - These lines are cautions and not verdicts. One calls for {first}, and another for {second}.
   seek_help:
     - These lines agree that other people matter here. Both {first} and {second} widen what you have to draw on.
     - The lines share a turn towards others, from {first} to {second}, so this need not be a solitary effort.

@@ -28,8 +28,37 @@ matter_openings:
 quoted_openings:
   - "You wrote: {span}"
 
+# For a question with weaker signs of distress. `notice` is the last line of its interpretation.
+distress:
+  uses_gentle_images: true
+  notice: >-
+    If this is weighing on you, please talk it over with someone you trust, or with a trained listener
+    at findahelpline.com.
+  rewrites:
+    - - What do I most need when I think about {matter}?
+      - What feelings need care when I think about {matter}?
+    - - Who could I talk to openly about {matter}?
+      - Who would listen kindly if I spoke about {matter}?
+    - - What support would help me feel steadier as I think about {matter}?
+      - What would help me feel safe and supported as I think about {matter}?
+  disclaimers:
+    - That may be a lot to carry. Nothing in this cast is a verdict on you or a sign to act, so take its images only as pictures to think with.
+    - A reading can’t know how this is for you, and it is not telling you to do anything or to put up with anything. Keep only the images that help.
+  closings:
+    - "There is nothing here that you have to solve today. Ask yourself gently: what would help you feel a little more cared for?"
+    - "Leaving the old pictures aside, stay with this: who would want to know how things have been for you?"
+  followups:
+    - What would I like someone I trust to understand about {matter}?
+    - What would make it easier to talk to someone about {matter}?
+  support_followups:
+    - What would help me feel cared for today?
+    - Whose company helps me feel safe and at ease?
+    - What kind of help would I find easiest to accept?
+    - What would I say to a friend who felt as I do?
+
 advisories:
   medical:
+    uses_gentle_images: true
     notice: >-
       A reading can’t tell you what is medically safe or likely. Please talk to a doctor or another
       health professional, especially before changing any treatment. If symptoms are sudden or severe,

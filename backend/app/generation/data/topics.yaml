@@ -1,13 +1,16 @@
 # keywords:    words from which the topic is inferred when the user chose none
+# weak_keywords: words that suggest the topic only when no keyword of another topic occurs
 # fallbacks:   three angles for a question that no rule parses; {span} is the quoted question
 # suggestions: what Suggest offers
 
 relationship:
   keywords: >-
     relationship relationships love loves dating date marriage marry married wedding divorce breakup romance
-    soulmate crush ex partner husband wife boyfriend girlfriend fiancé fiancée friend friends friendship family
+    soulmate crush ex husband wife boyfriend girlfriend fiancé fiancée friend friends friendship family
     mother mum mom father dad parents son daughter kids children brother sister cousin aunt uncle in-laws
-    mother-in-law neighbour flatmate housemate roommate he she him her us together forgive reconcile apologise
+    mother-in-law neighbour flatmate housemate roommate forgive reconcile apologise apologize bf gf bff
+    neighbours neighbor situationship mate mates stepson stepdaughter grandma grandad niece nephew teenager
+  weak_keywords: he she him her us together partner someone guy girl people
   fallbacks:
     - ["{span} What do I most need to understand about this?", "{span} What am I not seeing in this connection?"]
     - ["{span} What do I need in this relationship now?", "{span} What matters most to me here?"]
@@ -50,6 +53,10 @@ work:
     interview recruiter client clients customers business company firm startup freelance contract project
     deadline deadlines resign hired fired redundant redundancy role position employer thesis phd degree exam
     exams study studies studying university uni course apprenticeship internship shop launch retrain
+    teaching lab manuscript stall secondment shift shifts cofounder pitch presentation agency freelancing
+    portfolio audition grant dissertation staff employee apprentice cv promoted workplace supervisor editor commissions
+    hire hiring overtime workload studio masters supplier profession appraisal linkedin teammate retirement
+  weak_keywords: hours meeting working offer application applications desk training retire quit
   fallbacks:
     - ["{span} What do I most need to understand about this?", "{span} What am I overlooking in my work here?"]
     - ["{span} What do I want from my work at this point?", "{span} What matters most to me here?"]
@@ -126,10 +133,12 @@ decision:
 
 feeling:
   keywords: >-
-    feel feeling feelings felt mood emotions sad sadness unhappy happy happiness lonely loneliness lost stuck
+    feel feeling feelings felt mood emotions sad sadness unhappy happiness lonely loneliness lost stuck
     angry anger anxious anxiety nerves nervous restless tired exhausted overwhelmed stress stressed numb empty
     jealous guilt guilty shame ashamed grief grieving fear afraid scared worried worry calm peace confidence
     patient motivation unmotivated overthinking myself
+    missing homesick bored envy dread regret resentment
+  weak_keywords: energy flat heavy numbness crying cry
   fallbacks:
     - ["{span} What is this feeling asking me to notice?", "{span} What do I most need to understand about this?"]
     - ["{span} What do I need most at the moment?", "{span} What would steady me now?"]

@@ -23,6 +23,7 @@ replacements: {
   tmrw: tomorrow, tmr: tomorrow, 2day: today, 2moro: tomorrow, tonite: tonight, yr: year, yrs: years,
   wk: week, bf: boyfriend, gf: girlfriend, bff: best friend, ppl: people, rly: really, rlly: really,
   smth: something, sth: something, pls: please, plz: please, thx: thanks, tho: though, thru: through,
+  til: until, "re:": about, convo: conversation, bday: birthday,
 }
 
 # A function word has only the classes listed in this file, and none from the lexicon.
@@ -63,13 +64,13 @@ content_words:
     fiancé fiancée café website blog internship mindset burnout wellbeing neighbour neighbours
   # Words that are more often verbs than nouns in a question.
   common_verb: >-
-    accept agree answer apologise apologize apply approve arrive ask be become begin believe break bring build
+    accept affect agree answer apologise apologize apply approve arrive ask be become begin believe break bring build
     buy call cancel care carry change choose close come commit confront contact continue cope cut decide
-    decline disappear do drop end enjoy expand fail fall feel fight find finish fit fix focus follow forget
+    decline disappear do drop end enjoy expand fail fall feel fight find finish fit fix fizzle focus follow forget
     forgive get give go grow happen hate have heal hear help hire hold hurt ignore improve invest join keep
     know last lead learn leave let lie like listen live look lose love make marry matter mean meet miss move
     need notice offer open pass pay persevere pick plead propose pull push put quit reach recover regret
-    remain rent reply resent resign respect respond rest retire return run save say serve see seem sell send settle
+    remain rent reply resent resign respect respond rest retire return ruin run save say serve see seem sell send settle
     show sign speak split stand start stay step stick stop study succeed suit survive take talk teach tell
     text think travel treat trust try turn understand visit wait walk want win work write
   # Adjectives that usually follow their subject.
@@ -117,4 +118,4 @@ content_words:
     interview exam test move trip wedding meeting offer project house flat apartment promotion contract
     decision situation launch audition application course holiday party breakup break-up plan deal sale idea
     presentation review visit reunion book novel conversation argument date opportunity search change week
-    month year day weekend call talk
+    month year day weekend call talk masters phd degree

@@ -26,6 +26,15 @@ def get_lexical_tags(word: str) -> frozenset[LexicalTag]:
     return frozenset(tags)
 
 
+@lru_cache(maxsize=_CACHE_SIZE)
+def get_inflections(word: str) -> frozenset[str]:
+    """Return `word` and, if it is the base form of a noun or a verb, its plural and its tenses."""
+    forms_by_tag: dict[str, tuple[str, ...]] = lemminflect.getAllInflections(word)
+    return frozenset({word}).union(
+        *(forms for tag, forms in forms_by_tag.items() if tag.startswith(("N", "V")))
+    )
+
+
 def inflect_verb(verb: str, tense: Tense) -> str:
     """Return the third-person present (VBZ) or the simple past (VBD) of the base form `verb`."""
     inflections: tuple[str, ...] = lemminflect.getInflection(verb, tense)

@@ -41,7 +41,8 @@ class QuestionParser:
         tokens = [token for segment in segments for token in segment.tokens]
         is_parsable = len(segments) <= _MAX_SEGMENT_COUNT and is_english(tokens)
         parsed = self._parse_segments(segments) if is_parsable else None
-        return parsed or ParsedQuestion("fallback", text)
+        lacks_question_mark = is_parsable and segments[-1].is_question and text[-1].isalnum()
+        return parsed or ParsedQuestion("fallback", f"{text}?" if lacks_question_mark else text)
 
     def _parse_segments(self, segments: Sequence[Segment]) -> ParsedQuestion | None:
         candidates = {
@@ -58,7 +59,7 @@ class QuestionParser:
         if omits_question and not segments[index].is_question:
             return None
         is_whole_question = len(segments) == 1 and len(segments[0].tokens) > 1
-        omits_subject = not (parsed.context or self._count_subject_words(parsed) or is_whole_question)
+        omits_subject = not (is_whole_question or parsed.context or self._count_subject_words(parsed))
         return None if omits_subject else parsed
 
     def _count_subject_words(self, parsed: ParsedQuestion) -> int:
@@ -72,6 +73,8 @@ class QuestionParser:
 
     def _select_context(self, segments: Sequence[Segment], index: int, parsed: ParsedQuestion) -> str:
         """Return the background that names the subject when the selected segment leans on it."""
+        if len(segments) == 1:
+            return ""
         if index > 0 and segments[index - 1].is_condition:
             return _join_within_limit([capitalise_first(segments[index - 1].text) + ","])
         span_tokens = tokenise_text(self.vocabulary, parsed.span)
@@ -104,15 +107,13 @@ class QuestionParser:
         if not embedded_text or len(embedded_text) > _MAX_SPAN_LENGTH:
             return None
         for rule in self.grammar.rules:
-            if parsed := self._apply_rule(rule, embedded_text):
+            match = rule.pattern.match(embedded_text)
+            if match and (parsed := self._apply_rule(rule, match)):
                 return parsed
         return None
 
-    def _apply_rule(self, rule: FormRule, text: str) -> ParsedQuestion | None:
-        match = rule.pattern.match(text)
-        if match is None:
-            return None
-        remainder = text[match.end() :]
+    def _apply_rule(self, rule: FormRule, match: re.Match[str]) -> ParsedQuestion | None:
+        remainder = match.string[match.end() :]
         tokens = tokenise_text(self.vocabulary, remainder)
         if not tokens or not has_shape(tokens, rule.shape):
             return None

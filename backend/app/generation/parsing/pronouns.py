@@ -27,6 +27,8 @@ _PAST_FORMS = {"was": "were", "wasn’t": "weren’t"}
 _ADVERBS = frozenset({"really", "just", "never", "always", "still", "ever", "actually", "once", "also"})
 # After these words, "mine", "us" and "am" are nouns or parts of a time.
 _NOUN_MARKERS = frozenset({"a", "the", "gold", "coal"})
+# "Sam and I" at the start of a clause becomes "you and Sam".
+_NAMED_PAIR = re.compile(r"^((?:whether |how |why |when |what )?)((?:my \w+|[A-Z]\w+)) and I\b(?!’)")
 _QUOTATION_OR_WORD = re.compile(r"“[^“”]*”|[\w’-]+")
 
 
@@ -41,7 +43,7 @@ def shift_to_second_person(text: str) -> str:
             previous_word = match.group().lower()
         return replacement
 
-    return _QUOTATION_OR_WORD.sub(replace_word, text)
+    return _QUOTATION_OR_WORD.sub(replace_word, _NAMED_PAIR.sub(r"\1I and \2", text))
 
 
 def _get_second_person_form(word: str, previous_word: str) -> str:

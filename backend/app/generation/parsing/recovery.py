@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from itertools import chain
 
 from app.generation.parsing.question import Form
-from app.generation.template_content import AdvisoryTemplates, FormTemplates, TopicTemplates
+from app.generation.template_content import FormTemplates, SensitiveTemplates, TopicTemplates
 
 
 @dataclass(frozen=True)
@@ -39,7 +39,7 @@ class TemplateIndex:
 def build_template_index(
     forms: Mapping[Form, FormTemplates],
     topics: Iterable[TopicTemplates],
-    advisories: Iterable[AdvisoryTemplates],
+    sensitive_templates: Iterable[SensitiveTemplates],
 ) -> TemplateIndex:
     """Index the templates. Each ends with its placeholder, or starts with a quotation."""
     replacements: dict[str, str] = {}
@@ -53,8 +53,8 @@ def build_template_index(
             replacements[_get_prefix(template)] = replacement
     quoting_templates = chain(forms["fallback"].followups, *(chain(*topic.fallbacks) for topic in topics))
     quoting_suffixes = {template.removeprefix("{span}") for template in quoting_templates}
-    for advisory in advisories:
-        for template in chain(*advisory.rewrites, advisory.followups):
+    for sensitive in sensitive_templates:
+        for template in chain(*sensitive.rewrites, sensitive.followups):
             replacements[_get_prefix(template)] = "about "
             quoting_suffixes.add(" " + template.format(matter="this"))
     prefix_pattern = re.compile("|".join(map(re.escape, sorted(replacements, key=len, reverse=True))))

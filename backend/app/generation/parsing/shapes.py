@@ -105,7 +105,8 @@ def _is_emotion(tokens: Tokens) -> bool:
         is_present = not any(token.word in ("when", "whenever") for token in tokens)
     else:
         is_present = tokens[0].word == "i" and _is_habit(tokens[1:])
-    return is_present and any(token.has_tag("emotion") for token in tokens[1:5])
+    has_start_date = any(token.word == "since" for token in tokens)
+    return is_present and not has_start_date and any(token.has_tag("emotion") for token in tokens[1:5])
 
 
 def _is_future(tokens: Tokens) -> bool:
@@ -134,10 +135,12 @@ def _is_about_other_mind(tokens: Tokens) -> bool:
     is_about_suitability = any(token.word in ("right", "good", "one") for token in predicate)
     if subject[-1].word in ("he", "she") and not is_about_suitability and not _is_future(tokens):
         return True
+    if subject[-1].word in ("anyone", "nobody", "everyone", "everybody", "people"):
+        return is_mental
     if subject[-1].has_tag("person"):
         return is_mental or (involves_asker and not is_about_suitability)
     is_name = len(subject) == 1 and (subject[0].has_tag("name") or not subject[0].has_tag("known"))
-    return is_name and is_mental
+    return is_name and (is_mental or (predicate[-1].word == "me" and not is_about_suitability))
 
 
 def _is_noun_phrase(tokens: Tokens) -> bool:

@@ -3,6 +3,7 @@
 from app.generation.parsing.tokens import AUXILIARY_TAGS, Token, Tokens, get_token, skip_adverbs
 
 _MAX_SUBJECT_WORDS = 10
+_PERSONAL_PRONOUNS = frozenset({"i", "we", "he", "she", "they"})
 
 
 def find_predicate_index(auxiliary: Token, tokens: Tokens, *, needs_verb: bool = False) -> int | None:
@@ -34,7 +35,7 @@ def is_participle(token: Token) -> bool:
 
 def _has_pronoun_subject(auxiliary: Token, tokens: Tokens) -> bool:
     first, second = get_token(tokens, 0), get_token(tokens, 1)
-    if not first.has_tag("pronoun") or second.word == "and":
+    if not first.has_tag("pronoun") or second.word == "and" or second.word in _PERSONAL_PRONOUNS:
         return False
     if not first.has_tag("determiner") or second.has_tag("function") or len(tokens) <= 2:
         return True
@@ -51,11 +52,15 @@ def _can_end_subject(tokens: Tokens, index: int) -> bool:
         return True
     if token.has_tag("preposition"):
         # Only a relative clause ends with one: "the job I applied for".
-        return previous.has_tag("past") and any(item.has_tag("pronoun") for item in tokens[1:index])
-    if token.has_tag("pronoun") and previous.has_tag("noun", "determiner", "wh"):
+        is_stranded = previous.has_tag("past", "gerund") or (
+            token.word == "to" and _is_verbal_complement(tokens, index + 1)
+        )
+        return is_stranded and any(item.has_tag("pronoun") for item in tokens[1:index])
+    if token.has_tag("pronoun") and previous.has_tag("noun", "determiner", "wh", "pronoun"):
         return False
     is_adjective = token.has_tag("adjective", "past") and not token.has_tag("noun", "person")
-    if is_adjective and (index == 0 or previous.has_tag("determiner", "adverb")):
+    is_superlative = token.word.endswith("est") and get_token(tokens, index + 1).has_tag("gerund")
+    if is_adjective and not is_superlative and (index == 0 or previous.has_tag("determiner", "adverb")):
         return False
     return not token.has_tag("determiner", "conjunction", "adverb", "wh", *AUXILIARY_TAGS)
 
@@ -80,6 +85,8 @@ def _is_compound_noun(tokens: Tokens, index: int, verb_indexes: list[int]) -> bo
         return following.has_tag("common_verb") and (
             token.has_tag("count_noun") or not following.has_tag("noun")
         )
+    if token.has_tag("count_noun", "owned_noun", "person", "time") and index + 1 in verb_indexes:
+        return True
     return not following.has_tag("determiner", "object") and any(
         _get_head(tokens, later).has_tag("common_verb") for later in verb_indexes if later > index
     )
@@ -108,16 +115,28 @@ def _find_participle_index(tokens: Tokens, indexes: list[int]) -> int | None:
 
 def _find_complement_index(tokens: Tokens, indexes: list[int]) -> int | None:
     """Return the start of what follows "be", preferring unambiguous words to ambiguous ones."""
-    for index in indexes:
-        token, following = tokens[index], get_token(tokens, index + 1)
-        is_adjective = token.has_tag("predicative") or (
-            token.has_tag("adjective") and not token.has_tag("noun") and not following.has_tag("noun")
-        )
-        if is_adjective or token.has_tag("adverb") or _is_verbal_complement(tokens, index):
-            return index
-        if token.has_tag("determiner") and token.has_tag("function") and not following.has_tag("time"):
-            return index
-    return next((index for index in indexes if _is_weak_complement(tokens[index])), None)
+    strong_indexes = [index for index in indexes if _is_strong_complement(tokens, index)]
+    unambiguous_indexes = [index for index in strong_indexes if not _may_start_object(tokens, index)]
+    weak_indexes = [index for index in indexes if _is_weak_complement(tokens[index])]
+    return next(iter(unambiguous_indexes or strong_indexes or weak_indexes), None)
+
+
+def _is_strong_complement(tokens: Tokens, index: int) -> bool:
+    token, following = tokens[index], get_token(tokens, index + 1)
+    is_adjective = token.has_tag("predicative") or (
+        token.has_tag("adjective") and not token.has_tag("noun") and not following.has_tag("noun")
+    )
+    if is_adjective or token.has_tag("adverb") or _is_verbal_complement(tokens, index):
+        return True
+    return token.has_tag("determiner") and token.has_tag("function") and not following.has_tag("time")
+
+
+def _may_start_object(tokens: Tokens, index: int) -> bool:
+    """Return whether `index` may start an object inside the subject, as in "who runs my choir"."""
+    opener = get_token(tokens, index - 2)
+    follows_relative_verb = opener.word in _PERSONAL_PRONOUNS or opener.has_tag("wh")
+    follows_gerund = index == 1 and tokens[0].has_tag("gerund")
+    return tokens[index].has_tag("determiner") and (follows_relative_verb or follows_gerund)
 
 
 def _is_weak_complement(token: Token) -> bool:

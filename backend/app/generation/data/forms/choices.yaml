@@ -82,21 +82,21 @@ alternatives: # span: go freelance or stick with the agency
 options: # span: Leeds or Bristol
   matter: the choice between {first} and {second}
   rewrites:
-    - - What can I expect if I choose {first}?
-      - How might things unfold if I choose {first}?
-    - - What can I expect if I choose {second}?
-      - How might things unfold if I choose {second}?
-    - - What matters most to me, whether I choose {span}?
-      - What do I want to keep hold of, whether I choose {span}?
+    - - What can I expect if I opt for {first}?
+      - How might things unfold if I opt for {first}?
+    - - What can I expect if I opt for {second}?
+      - How might things unfold if I opt for {second}?
+    - - What matters most to me, whether I opt for {span}?
+      - What do I want to keep hold of, whether I opt for {span}?
   openings:
     - You are choosing between {first} and {second}. One cast can’t pick for you, so read it as a picture of where you stand.
     - Your question sets {first} beside {second}. The reading takes neither side, and describes the ground that both start from.
   closings:
     - "As you choose between {first} and {second}, ask yourself: {reflection}"
-    - "Whether you choose {span}, stay with this: {reflection}"
+    - "Whether you opt for {span}, stay with this: {reflection}"
   followups:
-    - What can I expect if I choose {first}?
-    - What can I expect if I choose {second}?
+    - What can I expect if I opt for {first}?
+    - What can I expect if I opt for {second}?
 
 open_choice: # span: what to do about my nerves
   matter: "{span}"

@@ -61,7 +61,7 @@ third_person: # span: whether my ex still thinks about me
   matter: "{span}"
   rewrites:
     - - What do I need to understand about this connection as I wonder {span}?
-      - What have I seen for myself that bears on {span}?
+      - What have I seen for myself that hints at {span}?
     - - What lies behind my wish to know {span}?
       - What would it change for me to know {span}?
     - - What is the wisest attitude to take while I can’t be sure {span}?
@@ -90,7 +90,7 @@ state: # span: I am ready to live alone
     - Your question is whether {span}. You are the better judge of that, and the cast suggests where to look.
   closings:
     - "As you consider whether {span}, ask yourself: {reflection}"
-    - "Before you conclude whether {span}, stay with this: {reflection}"
+    - "Before you judge whether {span}, stay with this: {reflection}"
   followups:
     - What could I watch for that would show me whether {span}?
     - Which answer am I hoping for when I ask whether {span}?
@@ -138,7 +138,7 @@ inquiry: # span: where the boundaries should be with my in-laws
   rewrites:
     - - How can I get clearer about {span}?
       - What might I be overlooking when I ask {span}?
-    - - Why does it matter to me to know {span}?
+    - - What makes me want to know {span}?
       - What do I already sense about {span}?
     - - What would I do differently if I knew {span}?
       - What small step could help me find out {span}?

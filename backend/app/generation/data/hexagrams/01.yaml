@@ -2,6 +2,7 @@ number: 1
 name: The Creative
 stance: advance
 picture: Sky stands above sky, wheeling through one day after another with nothing outside it to push it along.
+gentle_theme: the wish to be doing something, and the energy that wish takes
 situation:
   - It describes a time when something could exist that does not yet, and the impulse behind it is coming from you.
   - This is a situation with plenty of energy and no set form, so whatever you do repeatedly tends to become its shape.
@@ -61,6 +62,7 @@ lines:
     followup: How can I stay attentive and still get some rest?
   - stance: advance
     image: a possible leap from the deep pool, with no fault either way
+    gentle_image: a dragon pausing above a pool
     theme: making an attempt you can take back
     meaning:
       - Wavering is natural at this point, since readiness is hard to measure from the bottom.
@@ -77,6 +79,7 @@ lines:
     followup: How can I make the most of what I do best?
   - stance: withdraw
     image: a dragon that climbs too high and comes to regret it
+    gentle_image: a dragon very high in the sky
     theme: easing off before you overreach
     meaning:
       - The drive that brought you this far may have no sense of when to stop.

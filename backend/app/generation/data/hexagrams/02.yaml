@@ -2,6 +2,7 @@ number: 2
 name: The Receptive
 stance: hold
 picture: Earth lies upon earth, a wide plain that takes in seed and rain and slowly turns them into a harvest.
+gentle_theme: how much a person can quietly hold, and the need to be held too
 situation:
   - It describes a time when the direction comes from circumstances, and your skill lies in noticing it and giving it substance.
   - This is a situation that shows its needs gradually, so a plan made too early can lead you away from it.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: caution
     image: frost crunching underfoot, the first hint of hard ice
+    gentle_image: someone noticing frost on the path
     theme: taking an early sign seriously
     meaning:
       - You may already have noticed something and filed it away as too slight to mention.
@@ -77,6 +79,7 @@ lines:
     followup: How can I use my influence in a quiet way?
   - stance: caution
     image: dragons battling in the wilds until both of them bleed
+    gentle_image: two dragons meeting in open country
     theme: voicing a need before it becomes war
     meaning:
       - A sudden wish to dominate can be the bill for a long time of going along.

@@ -2,6 +2,7 @@ number: 3
 name: Difficulty at the Beginning
 stance: seek_help
 picture: Thunder rumbles under a lid of heavy cloud, in the first storm of spring, when everything is stirring and nothing has a shape yet.
+gentle_theme: the confusion of being new to something, when every question arrives at once
 situation:
   - It describes the crowded start of something, when every task seems to depend on another that has not been done either.
   - This is a time when there is more life in a matter than there is order, so energy and confusion arrive together.
@@ -77,6 +78,7 @@ lines:
     followup: What is the smallest useful form of what I have to offer?
   - stance: caution
     image: a team of horses wheeling round while tears of blood run down
+    gentle_image: a rider whose feelings show while the horses wheel round
     theme: stopping to tend the hurt
     meaning:
       - Another attempt made in exhaustion tends to reopen the wound left by the last one.

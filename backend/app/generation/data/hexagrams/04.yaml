@@ -2,6 +2,7 @@ number: 4
 name: Youthful Folly
 stance: seek_help
 picture: A spring wells up at the foot of a mountain and feels its way among the stones, with no riverbed yet to follow.
+gentle_theme: not knowing yet, and being allowed to ask simple questions
 situation:
   - It describes being new to something, at the stage when it is hard even to know which questions are the useful ones.
   - The theme is the difference between wanting to learn and wanting to be reassured, which can feel alike from inside.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: caution
     image: discipline used to wake the untaught and take off their shackles
+    gentle_image: a pupil at a first lesson
     theme: using rules only while they teach
     meaning:
       - Structure spares a beginner a hundred small choices, but left on too long it stops judgement growing.
@@ -77,6 +79,7 @@ lines:
     followup: What could I discover by coming to this as a beginner?
   - stance: caution
     image: a blow struck at ignorance, in the manner of fending off raiders
+    gentle_image: a teacher standing guard over a pupil
     theme: correcting only as far as protection requires
     meaning:
       - Humiliation makes a poor lesson, since people remember the sting and forget the point.

@@ -2,6 +2,7 @@ number: 5
 name: Waiting
 stance: hold
 picture: Clouds are piling up above the sky, and the fields below can only stand ready until the rain lets go.
+gentle_theme: the long hours of waiting, and the small comforts that fill them
 situation:
   - It describes a time when something matters a great deal to you and is not yet yours to bring about.
   - This is a situation in which you may be ready before the conditions are, and the gap is easily mistaken for failure.
@@ -53,6 +54,7 @@ lines:
     followup: How can I keep to my own timing when others comment?
   - stance: caution
     image: someone waiting in the mud at the river’s edge, which draws raiders in
+    gentle_image: someone waiting on soft ground at the river’s edge
     theme: getting back to firm ground
     meaning:
       - Eagerness may have carried you closer than you can yet act on, which leaves you exposed.
@@ -61,6 +63,7 @@ lines:
     followup: How can I get back to firm ground while I wait?
   - stance: withdraw
     image: someone waiting amid blood, who is told to come out of the cave
+    gentle_image: someone waiting at the mouth of a cave
     theme: leaving the place that hurts
     meaning:
       - Patience stops being a virtue when the place you are practising it in is hurting you.

@@ -2,6 +2,7 @@ number: 6
 name: Conflict
 stance: caution
 picture: The sky draws upward while the water runs down, each true to its nature and each getting further from the other.
+gentle_theme: being pulled two ways, and wanting to be fairly heard
 situation:
   - It describes feeling sure of your case and finding the way blocked, so that being right starts to take up all the room.
   - This is a situation in which two honest claims cannot both be met, and each push makes the other side firmer.
@@ -45,6 +46,7 @@ lines:
     followup: What could I let drop before it grows?
   - stance: withdraw
     image: someone slipping home from an unwinnable case, which spares their whole town
+    gentle_image: someone going home from a dispute to their own town
     theme: stepping away from an unequal contest
     meaning:
       - Being outmatched says something about power and nothing about whether you were right.
@@ -61,6 +63,7 @@ lines:
     followup: How can I draw on what I have already earned?
   - stance: withdraw
     image: someone turning back from a case they cannot win, with a changed heart
+    gentle_image: someone turning from a dispute with a changed heart
     theme: making peace with what you cannot alter
     meaning:
       - Changing your aim can bring the peace that winning was meant to bring.
@@ -77,6 +80,7 @@ lines:
     followup: How can I get a fair hearing?
   - stance: caution
     image: a belt of honour awarded, then stripped away three times in a morning
+    gentle_image: a belt of honour changing hands
     theme: counting the cost of winning outright
     meaning:
       - An argument can be won without anyone being persuaded, and then it tends to reopen.

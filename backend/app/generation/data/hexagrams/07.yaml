@@ -2,6 +2,7 @@ number: 7
 name: The Army
 stance: hold
 picture: Water lies gathered under ploughed fields, out of sight, like the strength of farmers who can be called up as an army.
+gentle_theme: the effort of staying organised for everyone, and the reserves it draws on
 situation:
   - It describes a demand too large to be met casually, one that draws on reserves which ordinary days leave untouched.
   - This is a situation with many forces in it and an open question about who, or what, is directing them.
@@ -53,6 +54,7 @@ lines:
     followup: How can I lead from where I already stand?
   - stance: caution
     image: an army that may be carting corpses
+    gentle_image: an army on the road with its wagons
     theme: facing what the effort has cost
     meaning:
       - Past losses can become the main argument for carrying on, which is how they multiply.
@@ -61,6 +63,7 @@ lines:
     followup: Which old defeat am I still carrying, and how can I set it down?
   - stance: withdraw
     image: an army falling back to make camp
+    gentle_image: an army making camp
     theme: pulling back while you still have strength
     meaning:
       - A retreat that you choose leaves you options which a collapse would take away.

@@ -2,6 +2,7 @@ number: 8
 name: Holding Together
 stance: seek_help
 picture: Rainwater spreads over the ground, leaving no gap, and trickle finds trickle until they are running as one stream.
+gentle_theme: the need for company, and the people who draw close
 situation:
   - It describes a time when people are sorting themselves into who stands with whom, and your own place is part of the question.
   - The theme is mutual reliance, and the centre, whether a person or a purpose, around which it gathers.

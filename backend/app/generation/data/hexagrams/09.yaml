@@ -2,6 +2,7 @@ number: 9
 name: Small Taming
 stance: hold
 picture: A light wind herds clouds across the whole width of the sky, able to gather them and too slight to wring them out.
+gentle_theme: the many small things that ask for patience in a day
 situation:
   - It describes a strong impulse checked by something minor, where the smallness of the obstacle is half of the frustration.
   - This is a time when your influence reaches the edges of a matter, such as its tone and timing, more than its centre.
@@ -53,6 +54,7 @@ lines:
     followup: Whose hesitation could I learn something from?
   - stance: caution
     image: spokes coming away from a cartwheel while a couple glare at each other
+    gentle_image: a couple with different views of a cartwheel
     theme: easing the load before assigning blame
     meaning:
       - Frustration with an obstacle tends to land on a person, because a person can at least react.
@@ -61,6 +63,7 @@ lines:
     followup: How can I keep my frustration from landing on someone close?
   - stance: seek_help
     image: trust standing between someone and their dread of bloodshed
+    gentle_image: trust keeping someone company through a worry
     theme: disarming a tense moment with candour
     meaning:
       - Dread feeds on guesswork, and a little plain dealing can leave it much less to live on.

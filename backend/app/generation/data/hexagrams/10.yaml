@@ -2,6 +2,7 @@ number: 10
 name: Treading
 stance: hold
 picture: A small lake lies under an enormous sky, far below it and yet carrying its whole reflection without a ripple.
+gentle_theme: feeling small beside something large, and finding your own way of standing there
 situation:
   - It describes walking behind a tiger, so near to something stronger than you that the manner of each step takes on great weight.
   - This is a situation with a tiger’s tail lying across it, a sensitive spot surrounded by rules that nobody has written down.
@@ -53,6 +54,7 @@ lines:
     followup: What suits me when nobody is watching?
   - stance: caution
     image: a tiger biting a lame, one-eyed walker who has stepped on its tail
+    gentle_image: a walker sharing the path with a tiger
     theme: measuring your ability against the real stakes
     meaning:
       - Having got away with it before can feel like skill, until the day when there is no margin.
@@ -61,6 +63,7 @@ lines:
     followup: Where am I relying on nerve in place of preparation?
   - stance: advance
     image: someone stepping on a tiger’s tail, trembling and watchful
+    gentle_image: someone walking watchfully behind a tiger
     theme: proceeding with all your senses awake
     meaning:
       - Shaking is easily taken for a sign of being unfit, when it may show that you understand.
@@ -77,6 +80,7 @@ lines:
     followup: What have I stopped noticing since I made up my mind?
   - stance: hold
     image: a walker looking back over the path and studying its signs
+    gentle_image: a walker studying the signs along a path
     theme: reading the track you have left
     meaning:
       - Steps that felt improvised at the time can show a consistent direction when seen together.

@@ -2,6 +2,7 @@ number: 11
 name: Peace
 stance: advance
 picture: The sky has placed itself beneath the earth, so that warmth rises through the soil as moisture sinks, and the two meet everywhere.
+gentle_theme: the relief of being able to speak and be understood
 situation:
   - It describes a time of exchange, when things that usually keep to separate levels are in touch and affecting each other.
   - The theme is balance of the living kind, which looks like stillness from outside and consists of constant give and take.
@@ -77,6 +78,7 @@ lines:
     followup: What could I build with someone if status did not come into it?
   - stance: withdraw
     image: a city wall crumbling into the ditch from which it was dug
+    gentle_image: an old city wall beside its ditch
     theme: drawing back to what you can tend
     meaning:
       - Things that have worked for years stop being inspected, so their wearing out can feel like an attack.

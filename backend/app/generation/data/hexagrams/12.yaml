@@ -2,6 +2,8 @@ number: 12
 name: Standstill
 stance: withdraw
 picture: The sky draws off to a great height and the earth lies hard beneath it, with neither rain nor mist passing between them.
+gentle_picture: The sky stands high and the earth lies quiet beneath it, each keeping to its own place.
+gentle_theme: times when feelings are hard to put into words
 situation:
   - It describes a time when the usual exchange has stopped, so that what you send out brings little or no echo.
   - This is a situation in which everything may look correctly in place, while very little is actually passing from one side to another.
@@ -45,6 +47,7 @@ lines:
     followup: What would I want to take with me if I stepped back?
   - stance: hold
     image: the small-minded obeying while a person of stature accepts being blocked
+    gentle_image: a person of stature keeping their own counsel
     theme: declining to buy progress with flattery
     meaning:
       - Being passed over can be the price of a refusal that you would make again.
@@ -53,6 +56,7 @@ lines:
     followup: How can I keep my self-respect where playing along is rewarded?
   - stance: caution
     image: shame being kept under wraps
+    gentle_image: a feeling being kept private
     theme: unwrapping what has been hard to admit
     meaning:
       - A deadlock can last simply because moving would require somebody to admit an embarrassing thing.
@@ -69,6 +73,7 @@ lines:
     followup: What am I being called on to do, and by whom?
   - stance: hold
     image: someone tying what could still be lost to a deep-rooted mulberry
+    gentle_image: someone tying what they value to a deep-rooted mulberry
     theme: anchoring the first signs of improvement
     meaning:
       - A little lingering worry is useful here, as long as it gets turned into a precaution.

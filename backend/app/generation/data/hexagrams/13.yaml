@@ -2,6 +2,7 @@ number: 13
 name: Fellowship
 stance: seek_help
 picture: A bonfire burns under the open sky, visible for miles, and people who have never met are walking towards the same light.
+gentle_theme: what it means to meet others who know what this is like
 situation:
   - It describes a matter that is wider than one person, in which people quite unlike each other have something at stake together.
   - The theme is common ground, and where the line gets drawn between those who count as us and everybody else.

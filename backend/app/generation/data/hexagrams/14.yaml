@@ -2,6 +2,7 @@ number: 14
 name: Great Possession
 stance: advance
 picture: The sun stands like a fire at the top of the sky, and every field and barn lies in plain view beneath it.
+gentle_theme: all that you have around you, including what is easy to forget
 situation:
   - It describes a time when the pressing question is what your resources are for, whatever form those resources take.
   - The theme is having, with all that comes attached to it, including choice, visibility and a share of responsibility.
@@ -77,6 +78,7 @@ lines:
     followup: How can I be both warm and taken seriously?
   - stance: advance
     image: help being given from heaven
+    gentle_image: a helping hand being offered
     theme: accepting a following wind
     meaning:
       - Something can come easily and still be yours, even if you were taught to trust only struggle.

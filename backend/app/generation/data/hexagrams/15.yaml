@@ -2,6 +2,7 @@ number: 15
 name: Modesty
 stance: hold
 picture: A whole mountain stands inside the earth, and a traveller passing over it notices only how firm the level ground is.
+gentle_theme: quiet strength, of the kind that other people may not see
 situation:
   - It describes a matter in which there is more substance than show, and in which things are finding their actual proportions.
   - The theme is accurate measure, at a time when it is tempting to make either too much or too little of yourself.
@@ -53,6 +54,7 @@ lines:
     followup: What do I convey when I am not trying to?
   - stance: advance
     image: a hard-working, modest person seeing things to the end
+    gentle_image: a modest person absorbed in their work
     theme: carrying the work through its dull ending
     meaning:
       - The final tenth of a task brings little novelty, yet it is what makes the rest usable.
@@ -69,6 +71,7 @@ lines:
     followup: Where would my stepping forward be a help to others?
   - stance: advance
     image: someone with no show of wealth, leading their neighbours into an attack
+    gentle_image: someone with no show of wealth, leading their neighbours
     theme: being forceful where the cause requires it
     meaning:
       - If you seldom insist, ordinary firmness can sound like shouting to your own ears.
@@ -77,6 +80,7 @@ lines:
     followup: What matters enough for me to insist on it?
   - stance: advance
     image: a modest leader marching the army against their own town and state
+    gentle_image: a modest leader attending to their own town
     theme: putting your own house in order
     meaning:
       - Admitting a fault gracefully can become a substitute for doing anything about it.

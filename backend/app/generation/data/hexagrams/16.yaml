@@ -2,6 +2,7 @@ number: 16
 name: Enthusiasm
 stance: advance
 picture: Thunder breaks out of the ground like the first beat of a drum, and everything that lay still all winter starts to move.
+gentle_theme: whatever lifts your spirits, even for the length of a song
 situation:
   - It describes a time when feeling is the moving force, and a picture of what could be is more vivid than what is.
   - This is a situation charged with anticipation, the kind that passes from person to person faster than reasons do.
@@ -69,6 +70,7 @@ lines:
     followup: What could gather around me if I showed how much I care?
   - stance: hold
     image: someone holding steady through a long-standing illness
+    gentle_image: someone holding steady from day to day
     theme: pacing yourself under a long strain
     meaning:
       - Other people’s high spirits can be lonely when your own strength is all going into keeping up.
@@ -77,6 +79,7 @@ lines:
     followup: What would lighten the strain that I have grown used to?
   - stance: withdraw
     image: a delight that has gone dark
+    gentle_image: a celebration that has run late into the evening
     theme: waking from a spent excitement
     meaning:
       - You may be chasing the memory of how this first felt, more than anything it offers now.

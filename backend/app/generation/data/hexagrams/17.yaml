@@ -2,6 +2,7 @@ number: 17
 name: Following
 stance: advance
 picture: Thunder has sunk to the bed of the lake for the winter, and all that power now moves only as the water moves.
+gentle_theme: going at a pace that you did not choose, and needing rest
 situation:
   - It describes a time when something else is setting the pace, and your freedom lies in what you choose to move with.
   - The theme is being drawn along, by a person, a habit or a change of season, often before any decision has been noticed.

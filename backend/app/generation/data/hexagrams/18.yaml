@@ -2,6 +2,8 @@ number: 18
 name: Work on the Decayed
 stance: advance
 picture: Wind is trapped at the foot of a mountain, turning over the same stale air in a hollow that nobody has cleared for years.
+gentle_picture: A breeze circles at the foot of a mountain, in a hollow where people have lived for generations.
+gentle_theme: old family feelings, and the way they can surface at such times
 situation:
   - It describes a matter with a history, in which what shows today was set going some time ago, perhaps by other hands.
   - This is a time when something long left under its lid has come to notice, together with the question of how it got there.
@@ -37,6 +39,7 @@ followups:
 lines:
   - stance: advance
     image: a child mending what the late father let rot
+    gentle_image: a child taking up a task handed down by the father
     theme: taking up a repair you inherited
     meaning:
       - Doing things differently from those before you can feel like an accusation, though it may complete their work.
@@ -45,6 +48,7 @@ lines:
     followup: What can I repair even though I did not break it?
   - stance: caution
     image: someone mending what the mother let rot
+    gentle_image: someone taking up a task handed down by the mother
     theme: loosening a tender knot by degrees
     meaning:
       - A habit that once kept someone safe tends to grip harder when it is attacked.
@@ -53,6 +57,7 @@ lines:
     followup: How can I change a pattern while respecting the need behind it?
   - stance: advance
     image: someone briskly mending what the father let rot, with a little regret
+    gentle_image: someone briskly taking up an old family task
     theme: accepting some clumsiness as the price of repair
     meaning:
       - Something held in for years seldom comes out at the right volume the first time.
@@ -61,6 +66,7 @@ lines:
     followup: How can I stand by a change that I made imperfectly?
   - stance: caution
     image: someone indulging what the father let rot
+    gentle_image: someone being easygoing about an old family task
     theme: ending your allowances for an old problem
     meaning:
       - You can get so good at stepping over a broken stair that you forget it is broken.
@@ -69,6 +75,7 @@ lines:
     followup: What have I been excusing that needs to be dealt with?
   - stance: advance
     image: someone being praised while mending what the father let rot
+    gentle_image: someone being praised for taking up an old family task
     theme: restoring a thing to its first purpose
     meaning:
       - The resistance that you are braced for may turn out to be relief that somebody has begun.

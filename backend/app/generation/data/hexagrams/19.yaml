@@ -2,6 +2,7 @@ number: 19
 name: Approach
 stance: advance
 picture: A bank of earth leans out over a lake, giving the water its shore while the water greens it from below.
+gentle_theme: drawing near to someone, and letting someone draw near to you
 situation:
   - It describes a distance that is closing, as something you had regarded from afar starts to ask for your presence.
   - This is the early part of a cycle, when a matter is still taking shape and is sensitive to whoever comes near.

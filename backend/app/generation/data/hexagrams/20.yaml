@@ -2,6 +2,7 @@ number: 20
 name: Contemplation
 stance: hold
 picture: Wind passes over a wide plain, touching everything and taking nothing, and from a high tower its path shows in the bending grass.
+gentle_theme: the wish to stand back and take everything in
 situation:
   - It describes the interval between preparing and acting, when nothing is being done and a great deal can be seen.
   - This is a matter that looks different from each distance, and your present view of it is one among several.
@@ -53,6 +54,7 @@ lines:
     followup: What lies outside the small part that I can see?
   - stance: hold
     image: someone looking at their own life, to advance or to draw back
+    gentle_image: someone pausing to consider where they stand
     theme: consulting your own record before you move
     meaning:
       - What you believe you enjoy and what leaves you glad afterwards may be different lists.
@@ -69,6 +71,7 @@ lines:
     followup: Where could I see a good example of what I am hoping for?
   - stance: hold
     image: someone in a high place, looking at their own life
+    gentle_image: a ruler taking a thoughtful look around
     theme: judging yourself by your effects
     meaning:
       - You know yourself by what you meant, while everyone else has only what you did.
@@ -77,6 +80,7 @@ lines:
     followup: What effect am I having on the people around me?
   - stance: withdraw
     image: someone standing apart, looking at the lives of others
+    gentle_image: someone taking an interest in the lives of others
     theme: taking yourself out of the centre
     meaning:
       - Much that felt aimed at you may have been other people contending with their own lives.

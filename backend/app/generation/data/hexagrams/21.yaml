@@ -2,6 +2,7 @@ number: 21
 name: Biting Through
 stance: advance
 picture: Lightning shows the whole valley for an instant, and thunder follows with a crack that breaks the long, heavy afternoon in two.
+gentle_theme: the wish for plain words and straight answers
 situation:
   - It describes a mouth with something caught between the teeth, a time when one particular thing keeps everything else from closing.
   - This is a situation with a hard fact somewhere in it, around which a good deal of softer talk has gathered.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: withdraw
     image: wooden fetters that cover someone’s toes
+    gentle_image: someone made to pause at the first step
     theme: stopping at the first small check
     meaning:
       - Being pulled up over something minor can feel unfair, yet getting away with it might cost more.
@@ -53,6 +55,7 @@ lines:
     followup: How can I make my point and then stop?
   - stance: hold
     image: someone biting into cured meat and striking poison
+    gentle_image: someone meeting an unexpected taste in a meal
     theme: tasting old bitterness without swallowing it
     meaning:
       - When a simple question gets a bitter answer, you may have touched something stored long before you came.
@@ -61,6 +64,7 @@ lines:
     followup: How can I face an old grievance without absorbing it?
   - stance: advance
     image: someone biting dried meat on the bone and finding a bronze arrowhead
+    gentle_image: someone finding a piece of bronze in their meal
     theme: staying with the toughest part
     meaning:
       - Meeting real resistance can mean that you have finally reached the thing itself.
@@ -77,6 +81,7 @@ lines:
     followup: How can I be just and still be kind?
   - stance: caution
     image: a wooden yoke on someone’s shoulders, covering their ears
+    gentle_image: someone carrying a wooden yoke
     theme: hearing the warning you have tuned out
     meaning:
       - A message that has become boring through repetition may be no less true than at first.

@@ -2,6 +2,7 @@ number: 22
 name: Grace
 stance: hold
 picture: A fire at the foot of a mountain turns the nearest rocks and trees to gold, while the bulk above stays in darkness.
+gentle_theme: the face you show to others, and the feelings behind it
 situation:
   - It describes a time when the look of things is much in play, revealing some of what they are and covering the rest.
   - The theme is form, meaning the wording, manners and surfaces through which anything has to pass in order to be seen.

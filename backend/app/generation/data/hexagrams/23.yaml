@@ -2,6 +2,8 @@ number: 23
 name: Splitting Apart
 stance: withdraw
 picture: A mountain leans on the earth, shedding its loose stone season by season onto the plain that bears its weight.
+gentle_picture: A mountain rests its whole weight on the broad earth, season after season.
+gentle_theme: what you lean on, and the comfort of solid ground
 situation:
   - It describes a time when outer layers are coming away from something, and it is becoming clearer what has been resting on what.
   - The theme is wear, the slow kind by which a familiar arrangement and the reasons for it can drift apart.
@@ -37,6 +39,7 @@ followups:
 lines:
   - stance: caution
     image: a bed being stripped away at the legs
+    gentle_image: someone looking at the legs of a wooden couch
     theme: checking the supports nearest the ground
     meaning:
       - Everything can feel normal on top while the things that let you rest are being whittled down.
@@ -45,6 +48,7 @@ lines:
     followup: Which small support in my life needs repair first?
   - stance: caution
     image: a bed being stripped away at the frame
+    gentle_image: someone looking at the frame of a wooden couch
     theme: finding support outside the weakened frame
     meaning:
       - When a structure stops holding, you may start doing its job with your own tense muscles.
@@ -53,6 +57,7 @@ lines:
     followup: Where can I find backing that does not depend on this arrangement?
   - stance: withdraw
     image: someone stripping away what had been clinging to them
+    gentle_image: someone taking off an outer layer
     theme: detaching yourself from what has gone bad
     meaning:
       - Here the loosening can work in your favour, since it also weakens what had a hold on you.
@@ -61,6 +66,7 @@ lines:
     followup: What am I free to stop being part of?
   - stance: caution
     image: a bed stripped away as far as the sleeper’s skin
+    gentle_image: someone noticing what they are resting on
     theme: putting your own safety first
     meaning:
       - When a trouble has got into your sleep or your body, it has outgrown being managed politely.

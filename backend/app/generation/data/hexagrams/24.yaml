@@ -2,6 +2,7 @@ number: 24
 name: Return
 stance: advance
 picture: Deep under frozen earth, on the shortest day of the year, a single pulse of thunder turns over in its sleep.
+gentle_theme: the familiar things and people that you come home to
 situation:
   - It describes the far point of a journey out, where the road bends and things left behind come into view again.
   - The theme is recurrence, the way that interests, people and questions go away and come round in a rhythm of their own.
@@ -77,6 +78,7 @@ lines:
     followup: What would I recommit to with my whole heart?
   - stance: caution
     image: someone who has lost the road back, with an army ready to march
+    gentle_image: a traveller asking about the road
     theme: halting before you stake any more
     meaning:
       - The more turnings you have passed, the more tempting it is to prove that the road was right.

@@ -2,6 +2,7 @@ number: 25
 name: Innocence
 stance: hold
 picture: Thunder rolls under an open sky, and every seed and creature stirs at the sound without stopping to ask why.
+gentle_theme: how much in life is nobody’s fault
 situation:
   - It describes a time when events take little notice of plans, and the one part that is wholly yours is your reason for acting.
   - This is a situation that may be simpler than the stories, hopes and suspicions that have grown up around it.
@@ -69,6 +70,7 @@ lines:
     followup: How can I stay true to myself while hearing other views?
   - stance: hold
     image: an illness that comes to someone who did nothing to invite it
+    gentle_image: something that arrives through nobody’s fault
     theme: letting a passing upset pass
     meaning:
       - Read as a metaphor, this is the sort of awkwardness that repeated repairs only keep alive.

@@ -2,6 +2,7 @@ number: 26
 name: Great Taming
 stance: advance
 picture: A mountain has the whole sky shut inside it, like a storehouse far larger within than its walls suggest.
+gentle_theme: holding a great deal inside, and the strength that takes
 situation:
   - It describes a strong drive meeting an equally strong restraint, and the pressure that gathers between the two.
   - This is a time of accumulation, when you may be holding more experience and energy than you have yet had occasion to use.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: withdraw
     image: someone pulling up short at the first sight of danger
+    gentle_image: someone pausing to look at the road
     theme: stopping while it is still easy
     meaning:
       - The strength of an urge says nothing about the size of what it is up against.

@@ -2,6 +2,7 @@ number: 27
 name: Nourishment
 stance: hold
 picture: A mountain stays still above while thunder moves below, like an upper and a lower jaw with an open mouth between them.
+gentle_theme: looking after others and being looked after yourself
 situation:
   - It describes a time when appetite is the clue, and what you keep reaching for says something about what is missing.
   - The theme is supply, meaning who feeds whom, with what, and whether the flow runs in both directions.
@@ -53,6 +54,7 @@ lines:
     followup: Which of my needs could I begin to meet for myself?
   - stance: withdraw
     image: someone turning away from the very thing that feeds them
+    gentle_image: someone considering what feeds them
     theme: giving up what never satisfies
     meaning:
       - What almost satisfies can hold you for years, because the next helping always seems the one.

@@ -2,6 +2,8 @@ number: 28
 name: Great Preponderance
 stance: advance
 picture: A lake has risen over its banks and stands above the treetops, far more water than the valley usually holds.
+gentle_picture: A wide lake stands among tall trees, whose trunks rise straight out of the water.
+gentle_theme: how it feels to carry more than usual, and who shares the load
 situation:
   - It describes an exceptional time, when a great deal of weight rests on supports that were made for ordinary days.
   - This is a situation that has grown by small additions, each reasonable in itself, until the total is out of all proportion.
@@ -45,6 +47,7 @@ lines:
     followup: What simple preparation would give me a softer landing?
   - stance: advance
     image: a withered willow putting out shoots, and an old man newly married
+    gentle_image: an old willow beside the water, and a wedding
     theme: welcoming new life from an unlikely quarter
     meaning:
       - A part of your life that you had written off may only have been short of water.
@@ -53,6 +56,7 @@ lines:
     followup: How can I encourage the fresh growth I had stopped expecting?
   - stance: caution
     image: a roof beam bending under its load
+    gentle_image: a roof beam carrying its load
     theme: shedding weight before something gives
     meaning:
       - Pride in being the one who copes can make every offer of help sound like criticism.
@@ -69,6 +73,7 @@ lines:
     followup: How can I keep my strength for the thing that needs it?
   - stance: hold
     image: a withered willow in blossom, and an old woman newly married
+    gentle_image: an old willow in blossom
     theme: telling a brief lift from real renewal
     meaning:
       - A change of appearance can raise everyone’s spirits while drawing on the same low reserves.
@@ -77,6 +82,7 @@ lines:
     followup: What would restore me at a deeper level than a quick lift?
   - stance: caution
     image: someone wading out into water that is too deep for them
+    gentle_image: someone standing at a wide ford
     theme: getting help before going any deeper
     meaning:
       - Caring greatly about something can carry you past your depth, and no cause needs you to go under.

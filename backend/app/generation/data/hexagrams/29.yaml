@@ -2,6 +2,8 @@ number: 29
 name: The Abysmal
 stance: caution
 picture: A river runs between sheer walls, dropping into one dark pool, filling it, and spilling over into the next.
+gentle_picture: A river runs between high banks from one pool to the next, and is the same water in each.
+gentle_theme: feeling out of your usual surroundings, and what stays constant in you
 situation:
   - It describes a stretch in which one demand follows hard on another, and you can see only as far as the next bend.
   - This is a place that you may recognise from before, where the footing is uncertain and experience is most of your equipment.
@@ -37,6 +39,7 @@ followups:
 lines:
   - stance: caution
     image: someone climbing down, pit after pit, into the hollow at the bottom
+    gentle_image: a traveller on uneven ground
     theme: noticing what you have grown used to
     meaning:
       - Each step down looks small from the one before, so the whole descent goes unmeasured.
@@ -45,6 +48,7 @@ lines:
     followup: How can I stop treating a bad situation as my normal?
   - stance: hold
     image: someone in a hazardous pit, feeling about for small gains
+    gentle_image: someone feeling their way by small steps
     theme: settling for one small gain
     meaning:
       - In a tight place, the search for a complete answer can hide the partial ones within reach.
@@ -53,6 +57,7 @@ lines:
     followup: What small gain is within my reach today?
   - stance: caution
     image: someone between two pits, with one hazard ahead and another behind
+    gentle_image: someone pausing between two stretches of uneven ground
     theme: pausing until you can see a foothold
     meaning:
       - Alarm insists that any move is better than none, and here it is a poor guide.
@@ -69,6 +74,7 @@ lines:
     followup: What plain kind of help could I ask for now?
   - stance: hold
     image: water in a pit, come level with the rim and no higher
+    gentle_image: water lying level with the rim of a pool
     theme: doing just enough to get through
     meaning:
       - The point where things stop getting worse is easy to miss, because nothing happens at it.
@@ -77,6 +83,7 @@ lines:
     followup: What is the least I need to do to move on from here?
   - stance: caution
     image: someone tied with rope and cord behind a thicket of thorns
+    gentle_image: someone sitting beside a thick hedge
     theme: bringing in help from outside the tangle
     meaning:
       - Knots that are out of your own reach can be quite ordinary work for another pair of hands.

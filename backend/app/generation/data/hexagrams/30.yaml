@@ -2,6 +2,7 @@ number: 30
 name: The Clinging
 stance: hold
 picture: One flame rises above another, each lighting up the room and each holding fast to the wood that it lives on.
+gentle_theme: the people and things that give you warmth
 situation:
   - It describes a time of seeing vividly, when whatever your attention settles on stands out and the rest falls into shadow.
   - The theme is dependence, of the ordinary kind by which everything bright draws on something other than itself.
@@ -53,6 +54,7 @@ lines:
     followup: How can I make the most of a calm, clear spell?
   - stance: caution
     image: someone under a sinking sun, with a clay jar they might drum on
+    gentle_image: someone with a clay jar they might drum on
     theme: enjoying the light that remains
     meaning:
       - Missing something in advance can take you away from it while it is still here.
@@ -61,6 +63,7 @@ lines:
     followup: How can I enjoy this phase without needing it to last?
   - stance: caution
     image: a fire that comes all at once, blazes and is thrown aside
+    gentle_image: a fire flaring in the hearth
     theme: letting a flare subside before acting
     meaning:
       - Intensity feels like proof that something matters, though straw burns brighter than oak.
@@ -69,6 +72,7 @@ lines:
     followup: How can I keep a sudden surge from deciding things for me?
   - stance: hold
     image: tears pouring down amid sighs
+    gentle_image: someone letting their feelings show
     theme: letting sorrow have its say
     meaning:
       - Tears often arrive when the effort of not knowing something is finally given up.
@@ -77,6 +81,7 @@ lines:
     followup: What do I need to let myself grieve?
   - stance: advance
     image: a campaign for the king that strikes the chiefs and spares the ranks
+    gentle_image: an envoy of the king acting with restraint
     theme: tackling only the main cause
     meaning:
       - A bright light shows every flaw at once, though most of them are only following a leader.

@@ -2,6 +2,7 @@ number: 31
 name: Influence
 stance: advance
 picture: A lake lies in the hollow of a summit, the rock holding up the water and the water seeping down through the rock.
+gentle_theme: being moved, and how feeling passes between people who care
 situation:
   - It describes being touched by something before you have formed an opinion of it, and having an effect on it in turn.
   - This is a situation in which much passes by tone, timing and presence, beneath whatever is being said.
@@ -69,6 +70,7 @@ lines:
     followup: How can I stop managing the impression I make?
   - stance: hold
     image: a stirring deep in the flesh of the back
+    gentle_image: a feeling held quietly between the shoulders
     theme: relying on a conviction that runs deep
     meaning:
       - The things you are surest of may produce the least excitement, and so get overlooked.

@@ -2,6 +2,7 @@ number: 32
 name: Duration
 stance: hold
 picture: Thunder and wind cross the land together, never still for a moment, and have been keeping each other company since weather began.
+gentle_theme: the ordinary routines that keep you company from day to day
 situation:
   - It describes the long middle of something, after the novelty has gone and while no end is in view.
   - This is a situation shaped by repetition, in which what happens most days counts for more than what happened once.
@@ -61,6 +62,7 @@ lines:
     followup: What could I promise and still keep on a bad day?
   - stance: withdraw
     image: a hunter keeping watch over a hunting ground with no game in it
+    gentle_image: a hunter keeping watch over a quiet field
     theme: looking somewhere else for what you need
     meaning:
       - A familiar search can be so comfortable that its lack of results stops being questioned.

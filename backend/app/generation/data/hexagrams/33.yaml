@@ -2,6 +2,7 @@ number: 33
 name: Retreat
 stance: withdraw
 picture: A mountain pushes up towards the sky, and the sky, without any struggle, stays just as far out of reach.
+gentle_theme: the need for a quiet corner of your own
 situation:
   - It describes a time when something is pressing in on your ground, and the amount of distance has become the main question.
   - This is a turn of season, in which surroundings that once suited you may be starting to suit other things.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: caution
     image: someone at the very tail of a retreat
+    gentle_image: someone at the back of a travelling party
     theme: avoiding fresh moves while you are exposed
     meaning:
       - Being late out of a contest can tempt you into a showy move that only draws fire.
@@ -53,6 +55,7 @@ lines:
     followup: What do I want to keep hold of, whatever else I give up?
   - stance: caution
     image: someone trying to retreat while still on a tether
+    gentle_image: someone who wants some quiet and has people to attend to
     theme: loosening the obligations that keep you tethered
     meaning:
       - Being half out of a commitment can be more tiring than the commitment ever was.
@@ -61,6 +64,7 @@ lines:
     followup: How can I meet my real duties without being trapped by them?
   - stance: withdraw
     image: someone retreating from what is dear to them
+    gentle_image: someone taking a quiet hour for themselves
     theme: easing out of a role you still like
     meaning:
       - Keeping up a role or a habit until you are sick of it can spoil the memory.
@@ -69,6 +73,7 @@ lines:
     followup: How can I make space from something I still care about?
   - stance: withdraw
     image: an admirable retreat, carried out in good order
+    gentle_image: someone courteously excusing themselves from a gathering
     theme: stepping back with courtesy
     meaning:
       - A role handed back before tempers fray can leave every friendship around it intact.
@@ -77,6 +82,7 @@ lines:
     followup: What would a graceful step back look like for me?
   - stance: withdraw
     image: a rich and ample retreat into open country
+    gentle_image: someone walking in open country
     theme: enjoying the room that distance gives
     meaning:
       - You may find that the old subject can come up now without anything in you rising to it.

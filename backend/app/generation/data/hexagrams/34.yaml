@@ -2,6 +2,7 @@ number: 34
 name: Great Power
 stance: hold
 picture: Thunder rolls across the very top of the sky, heard for miles, with nothing above it to muffle the sound.
+gentle_theme: strong feelings, and the frustration of having nowhere to put them
 situation:
   - It describes a time when there is plenty of force available, and even small movements have large effects.
   - This is a situation in which strength has grown faster than the experience of using it.

@@ -2,6 +2,7 @@ number: 35
 name: Progress
 stance: advance
 picture: The sun lifts clear of a wide plain, and field after field that was there all night comes into view.
+gentle_theme: the wish to be seen as a whole person
 situation:
   - It describes a time of becoming visible, when what you have been doing is more in view than it was.
   - The theme is recognition, and the way that being noticed changes what a person is offered and asked for.
@@ -45,6 +46,7 @@ lines:
     followup: How can I stay at ease while I am still earning trust?
   - stance: hold
     image: someone advancing in sorrow, and a grandmother holding out a blessing
+    gentle_image: a grandmother holding out a blessing
     theme: carrying on with kindness at your back
     meaning:
       - Moving forward often means leaving something, so sadness is no proof of a wrong turn.

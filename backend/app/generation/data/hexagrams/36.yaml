@@ -2,6 +2,8 @@ number: 36
 name: Darkening of the Light
 stance: caution
 picture: The sun has gone down into the earth, where it burns as before, like embers banked under ash for the night.
+gentle_picture: A light is sheltered within the earth, like embers kept warm in a hearth overnight.
+gentle_theme: feelings that you keep private, and the warmth that you protect
 situation:
   - It describes a time when there is a wide gap between what you can see and what you feel able to show.
   - This is a situation in which something bright has gone under cover, and being unseen is easily confused with being gone.
@@ -37,6 +39,7 @@ followups:
 lines:
   - stance: withdraw
     image: a wounded light flying with drooping wings, and a hungry traveller on the road
+    gentle_image: a bird flying low, and a traveller on the road
     theme: moving to safer ground despite the talk
     meaning:
       - Whoever notices harm first has to act before there is proof enough to satisfy the onlookers.
@@ -45,6 +48,7 @@ lines:
     followup: What would sustain me while I move away from what harms me?
   - stance: seek_help
     image: someone wounded in the left thigh, and a strong horse close by
+    gentle_image: a traveller with a strong horse close by
     theme: taking the strongest help on offer
     meaning:
       - A hurt that you can still walk on is easily judged too small to deserve help.
@@ -53,6 +57,7 @@ lines:
     followup: Who is strong enough to carry some of this for me?
   - stance: advance
     image: a hunt in the south that comes upon the great ringleader
+    gentle_image: a hunting party in the south
     theme: naming the cause without rushing the repair
     meaning:
       - Seeing where the harm came from can lift a blame that you had been giving yourself.
@@ -61,6 +66,7 @@ lines:
     followup: How can I act on what I now understand, at a safe pace?
   - stance: withdraw
     image: someone who has seen the heart of the harm, at the courtyard gate
+    gentle_image: someone standing thoughtfully at the courtyard gate
     theme: believing what you have seen up close
     meaning:
       - The hope that it is all a misunderstanding can be the last thing keeping someone in place.
@@ -77,6 +83,7 @@ lines:
     followup: How can I stay myself while I look for safer ground?
   - stance: caution
     image: a darkness that first climbs to the sky and afterwards sinks into the earth
+    gentle_image: the turning of day and night
     theme: placing your hopes away from what dims others
     meaning:
       - Whatever rises by belittling others can look impressive while having nothing of its own to stand on.

@@ -2,6 +2,7 @@ number: 37
 name: The Family
 stance: hold
 picture: A fire burns in the hearth, and the warm air that rises from it is felt in every room and out in the lane.
+gentle_theme: home, and the part that each person plays in caring
 situation:
   - It describes life inside a close circle, where everyone has a part and a change in one is felt by all the rest.
   - This is a situation governed by house rules, most of which were never spoken and are noticed only when someone breaks one.

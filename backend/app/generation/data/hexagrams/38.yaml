@@ -2,6 +2,7 @@ number: 38
 name: Opposition
 stance: hold
 picture: A fire burns on the shore of a lake, the flames reaching up and the water settling down, side by side and unmixed.
+gentle_theme: how differently two people can feel about the same thing
 situation:
   - It describes a time when the same facts look entirely different from two positions, and each view seems the obvious one.
   - This is a situation with some strangeness in it, where things that share a place do not share a direction.
@@ -53,6 +54,7 @@ lines:
     followup: Where could I find a low-key opening for a conversation?
   - stance: caution
     image: a cart hauled backwards, its ox held fast and its driver branded
+    gentle_image: a cart and its ox halted on the road
     theme: refusing to judge everything by its start
     meaning:
       - When a setback comes with humiliation, the sting can persuade you that the aim itself was foolish.
@@ -77,6 +79,7 @@ lines:
     followup: How can I respond to goodwill when I see it?
   - stance: withdraw
     image: a lone archer lowering the bow as a cartload of ghosts becomes suitors
+    gentle_image: an archer lowering the bow on recognising friends
     theme: checking a suspicion against the facts
     meaning:
       - A mind on watch can build a whole monster from a little mud and poor light.

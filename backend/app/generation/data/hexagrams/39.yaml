@@ -2,6 +2,8 @@ number: 39
 name: Obstruction
 stance: seek_help
 picture: High on a mountain, a torrent cuts across the path, while far below the level country lies spread out with its roads and villages.
+gentle_picture: A stream crosses a mountain path, with the roads and villages of the level country spread out below.
+gentle_theme: the frustration of detours, and the people you meet along them
 situation:
   - It describes a time when the direct route and the passable route are no longer the same one.
   - This is uphill going, in which each step takes more than it used to and the slope is easily mistaken for personal weakness.
@@ -69,6 +71,7 @@ lines:
     followup: Whom could I join forces with before I try again?
   - stance: seek_help
     image: friends arriving at the foot of a huge obstacle
+    gentle_image: friends arriving at a steep part of the road
     theme: letting friends reach you where you are
     meaning:
       - A difficulty too large to hide can bring out loyalties that easy times gave no occasion for.

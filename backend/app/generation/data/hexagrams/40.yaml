@@ -2,6 +2,7 @@ number: 40
 name: Deliverance
 stance: withdraw
 picture: After days of heavy air, thunder breaks and the rain comes down, softening the ground and splitting the husks of seeds.
+gentle_theme: the tension that you hold, and the moments when you can breathe out
 situation:
   - It describes the point at which something tightly held begins to have some give in it.
   - The theme is untying, and the odd, unpractised feeling of no longer being braced against anything.

@@ -2,6 +2,7 @@ number: 41
 name: Decrease
 stance: withdraw
 picture: A lake at the foot of a mountain gives up its water as mist, and the slopes above it turn green.
+gentle_theme: how little is needed to show that you care
 situation:
   - It describes a time of having less in one place, often because something is being given to another.
   - This is a situation pared down to its essentials, in which it becomes plain what was doing the work all along.
@@ -53,6 +54,7 @@ lines:
     followup: What can I give that leaves me no poorer?
   - stance: withdraw
     image: three people on the road becoming two, and a lone traveller meeting a friend
+    gentle_image: a lone traveller meeting a friend
     theme: making room for one real companion
     meaning:
       - Attention divided among too many people or aims can leave each of them feeling like the spare.
@@ -61,6 +63,7 @@ lines:
     followup: Where would I do better with one than with several?
   - stance: withdraw
     image: someone turning their attention to an affliction
+    gentle_image: someone giving their attention to what troubles them
     theme: cutting down on what troubles you
     meaning:
       - A long-standing bad habit can pass for personality, though friends may be delighted to see less of it.

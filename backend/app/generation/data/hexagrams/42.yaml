@@ -2,6 +2,7 @@ number: 42
 name: Increase
 stance: advance
 picture: Wind drives the thunder on and thunder whips up the wind, each lending the other more than it had alone.
+gentle_theme: kindness given and kindness received
 situation:
   - It describes a time when one thing feeds another, so that whatever receives attention tends to gather more.
   - The theme is a flow from where there is plenty to where there is room, and your place somewhere along it.
@@ -53,6 +54,7 @@ lines:
     followup: How can I make lasting use of what I have been given?
   - stance: advance
     image: someone reporting hard events to the duke, with a jade tablet in hand
+    gentle_image: someone bringing a report to the duke, with a jade token in hand
     theme: making honest use of a hard experience
     meaning:
       - Gaining something from a bad time does not mean that you have to be glad it happened.

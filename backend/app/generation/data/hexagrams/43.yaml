@@ -2,6 +2,8 @@ number: 43
 name: Breakthrough
 stance: advance
 picture: A whole lake has risen into the sky and hangs there, brimming, in the last moment before the cloudburst.
+gentle_picture: A lake has risen into the sky as cloud, and hangs there full of rain.
+gentle_theme: the things that are waiting to be said aloud
 situation:
   - It describes a time when something that has been building for a long while is close to coming into the open.
   - This is a situation that is largely worked through, with one remaining part taking up nearly all the attention.
@@ -45,6 +47,7 @@ lines:
     followup: What do I need in hand before I take a stand?
   - stance: hold
     image: a cry of alarm at dusk, in a camp that is keeping watch
+    gentle_image: a camp whose people keep watch for one another
     theme: turning worry into preparation
     meaning:
       - A fear that has been given a plan usually makes less noise at night.
@@ -61,6 +64,7 @@ lines:
     followup: How can I stay decided while others misread me?
   - stance: seek_help
     image: someone walking haltingly on a raw rump, deaf to an offer to lead them
+    gentle_image: someone walking slowly, with an offer of a guide
     theme: letting someone else lead for a stretch
     meaning:
       - Soreness can make every suggestion feel like an attack, including the one that would help.
@@ -77,6 +81,7 @@ lines:
     followup: Which exception keeps letting my old problem back in?
   - stance: caution
     image: a watch post from which no cry goes up
+    gentle_image: a quiet watch post
     theme: speaking up about what remains
     meaning:
       - Being tired of a subject is easily confused with having dealt with it.

@@ -2,6 +2,7 @@ number: 44
 name: Coming to Meet
 stance: caution
 picture: A wind moves under the open sky, touching everything in its path and finding the one door that was left ajar.
+gentle_theme: meeting something that you did not plan for
 situation:
   - It describes the arrival of something unplanned, which looks slight and has more pull than its size suggests.
   - This is a moment of encounter, when a settled arrangement meets something that does not play by its rules.
@@ -53,6 +54,7 @@ lines:
     followup: Who really needs to hear about this from me?
   - stance: caution
     image: someone walking haltingly, with the skin gone from their rump
+    gentle_image: someone walking at their own slow pace
     theme: heeding what makes you hesitate
     meaning:
       - Staying halfway between chasing a thing and giving it up can rub you raw.
@@ -61,6 +63,7 @@ lines:
     followup: How can I make peace with not pursuing what tempts me?
   - stance: caution
     image: someone opening a bundle and finding no fish in it
+    gentle_image: someone looking into a bundle
     theme: renewing contact before making any claim
     meaning:
       - It is easy to go on counting something as yours long after you last tended it.

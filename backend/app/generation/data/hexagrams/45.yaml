@@ -2,6 +2,7 @@ number: 45
 name: Gathering Together
 stance: seek_help
 picture: Streams from all around have run into one lake, until the water stands higher than the land beside its banks.
+gentle_theme: the people who gather round, each with feelings of their own
 situation:
   - It describes a time when people, hopes and resources collect in one place, and everything feels larger for being shared.
   - This is an occasion, like a whole clan meeting at its temple, where everyone arrives with a history and an expectation.
@@ -77,6 +78,7 @@ lines:
     followup: How can I earn confidence that my position alone cannot give me?
   - stance: seek_help
     image: someone sighing and sobbing openly, with streaming eyes
+    gentle_image: someone showing their feelings in company
     theme: letting someone see that it hurts
     meaning:
       - Sorrow at being apart is a measure of how much you are still able to care.

@@ -2,6 +2,7 @@ number: 46
 name: Pushing Upward
 stance: advance
 picture: A seedling works its way up through the earth, bending round each stone and adding a little to itself every day.
+gentle_theme: taking one day at a time
 situation:
   - It describes an uphill stretch, where the effort is felt at every step and the height shows only on looking back.
   - This is a time of reaching for something above your present level, with much of the work still below the surface.

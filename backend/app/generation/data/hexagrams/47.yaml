@@ -2,6 +2,8 @@ number: 47
 name: Oppression
 stance: hold
 picture: The water has sunk beneath the bed of the lake, leaving cracked mud above and a stream running out of sight below.
+gentle_picture: A stream runs quietly beneath the bed of a lake, out of sight of anyone on the shore.
+gentle_theme: tiredness, and the wish to be understood without explaining
 situation:
   - It describes feeling hemmed in and short of reserves, so that things you once did without thinking now take planning.
   - This is a time when it is hard to make yourself believed, and that can weigh more than the difficulty itself.
@@ -37,6 +39,7 @@ followups:
 lines:
   - stance: caution
     image: someone stuck on a bare stump in a dark valley, seeing nobody
+    gentle_image: someone sitting on a tree stump in a valley
     theme: getting back within reach of other people
     meaning:
       - Isolation seldom feels like a choice, since it is made of one cancelled plan after another.
@@ -53,6 +56,7 @@ lines:
     followup: How can I feed the need that comfort does not reach?
   - stance: caution
     image: someone hemmed in by rocks, clutching thorns, and coming home to find nobody
+    gentle_image: someone picking a way among rocks and brambles
     theme: loosening your grip on what wounds you
     meaning:
       - Under pressure you may grab the nearest support without noticing that it adds to the pain.
@@ -69,6 +73,7 @@ lines:
     followup: How can I follow through on something I am late with?
   - stance: seek_help
     image: someone wounded and hemmed in by the crimson aprons of office
+    gentle_image: someone surrounded by officials in crimson aprons
     theme: finding allies beyond those in charge
     meaning:
       - Being treated badly by an authority can make you doubt your own account of what happened.
@@ -77,6 +82,7 @@ lines:
     followup: Where can I find support that is truly on my side?
   - stance: advance
     image: someone caught in creeping vines on swaying ground, afraid to move
+    gentle_image: someone standing among trailing vines
     theme: testing whether the old restraints still hold
     meaning:
       - Caution learned among rocks can persist when there is nothing round you but vines.

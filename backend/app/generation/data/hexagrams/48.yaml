@@ -2,6 +2,7 @@ number: 48
 name: The Well
 stance: hold
 picture: A wooden pole dips into the water and comes up with a full jar, as it did for people long since moved away.
+gentle_theme: the deep sources that you draw on without thinking
 situation:
   - It concerns the needs and resources that stay the same while everything built around them changes.
   - The theme is access, and the distance between having something deep down and being able to bring it to the surface.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: caution
     image: a muddy old well that not even the birds visit
+    gentle_image: an old well in a quiet place
     theme: clearing out what has silted up
     meaning:
       - Neglect feeds itself, since the less something is used the less inviting it becomes.
@@ -45,6 +47,7 @@ lines:
     followup: What have I neglected that is worth clearing out?
   - stance: caution
     image: people shooting at minnows in a well’s runoff, beside a cracked jug
+    gentle_image: minnows in the water beside a well
     theme: mending the leak before drawing more
     meaning:
       - Small targets give quick satisfaction, which can hide how little of your ability they use.

@@ -2,6 +2,7 @@ number: 49
 name: Revolution
 stance: advance
 picture: A fire burns in the middle of a lake, and neither flame nor water can stay as it is beside the other.
+gentle_theme: how strange it can feel to adjust to something different
 situation:
   - It describes a time when an arrangement that once fitted has grown tight, like a skin that is ready to be shed.
   - This is the kind of change that looks sudden from outside, although the reasons for it have been collecting for a long while.

@@ -2,6 +2,7 @@ number: 50
 name: The Cauldron
 stance: advance
 picture: Wood feeds a fire beneath a great bronze cauldron, and the smell of the feast drifts out to the waiting guests.
+gentle_theme: the care that goes into a shared meal
 situation:
   - It describes a time when separate parts of your life are being combined, and no longer taste quite as they did alone.
   - The theme is the vessel, meaning whatever holds a process together while the things inside it change.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: withdraw
     image: a cauldron tipped feet upwards to empty out what is foul
+    gentle_image: a cauldron tipped up for rinsing
     theme: emptying out the remains of last time
     meaning:
       - Whatever is left over from the previous attempt can flavour the next one without your noticing.
@@ -61,6 +63,7 @@ lines:
     followup: How can I make what I offer easier to take up?
   - stance: caution
     image: a cauldron breaking a leg and spilling the duke’s stew all over itself
+    gentle_image: a heavy cauldron full of the duke’s stew
     theme: matching the load to its supports
     meaning:
       - Being trusted with something big is flattering enough to stop you checking whether you can carry it.

@@ -2,6 +2,7 @@ number: 51
 name: The Arousing
 stance: hold
 picture: Thunder cracks overhead, and before the echo has left the hills a second clap sets every door rattling.
+gentle_theme: being startled, and needing time to gather yourself
 situation:
   - It describes a jolt, and the strange, wide-awake interval in which things that you took for granted are all in view.
   - This is a time when events move faster than understanding, so that the reaction arrives well ahead of the meaning.
@@ -77,6 +78,7 @@ lines:
     followup: What is mine to keep doing through all the disruption?
   - stance: caution
     image: someone quaking, with darting eyes, as thunder strikes a neighbour
+    gentle_image: someone listening to thunder in the distance
     theme: checking whose emergency this is
     meaning:
       - The body can react to a neighbour’s crisis as though it were yours, and urge something rash.

@@ -2,6 +2,7 @@ number: 52
 name: Keeping Still
 stance: hold
 picture: Two mountains stand side by side, each on its own base, while the weather comes and goes between them.
+gentle_theme: moments of quiet in the middle of many thoughts
 situation:
   - It describes a halt, in which the things that usually pull at you are all still there and nothing is moving towards them.
   - The theme is where your attention rests, and how much of a situation’s commotion is made by watching it.
@@ -53,6 +54,7 @@ lines:
     followup: How can I care about something that I cannot steer?
   - stance: caution
     image: a waist held so rigidly still that the back tears and the heart smoulders
+    gentle_image: someone trying very hard to sit still
     theme: easing a control that has become rigid
     meaning:
       - Looking unaffected can take more strength than the feeling itself would have needed.
@@ -61,6 +63,7 @@ lines:
     followup: How can I safely let out what I have been holding in?
   - stance: hold
     image: someone keeping their whole body still
+    gentle_image: someone sitting quietly for a moment
     theme: letting an urge rise and fall
     meaning:
       - An urge claims that it can only grow, yet left alone it usually crests and subsides.
@@ -77,6 +80,7 @@ lines:
     followup: What do I most need to say, and what can I leave out?
   - stance: hold
     image: a stillness as deep and solid as the mountain’s own
+    gentle_image: the calm of a mountain on a clear day
     theme: trusting the calm you have reached
     meaning:
       - Being no longer stirred by something can be mistaken for not caring, even by you.

@@ -2,6 +2,7 @@ number: 53
 name: Development
 stance: hold
 picture: A tree stands high on a windy mountain, putting on thin rings and sending its roots a long way into the rock.
+gentle_theme: how long it can take to get used to something
 situation:
   - It describes something that comes in stages, like a wild goose moving from shore to rock to ridge and resting at each.
   - This is the slow business of becoming established, in which a new place, role or bond turns by degrees into a familiar one.
@@ -53,6 +54,7 @@ lines:
     followup: How can I enjoy the security that I already have?
   - stance: caution
     image: a wild goose far up on the high ground, and a household left waiting
+    gentle_image: a wild goose on the high ground, and a household thinking of it
     theme: turning back to protect what you began
     meaning:
       - Getting ahead by yourself can carry you beyond the reach of what the effort was for.
@@ -69,6 +71,7 @@ lines:
     followup: What would be good enough for me for the time being?
   - stance: hold
     image: a wild goose on the ridge, and a wife waiting three years
+    gentle_image: a wild goose on the ridge, looking out over the country
     theme: keeping faith through a long delay
     meaning:
       - A long wait tempts you to find a fault in yourself that would explain it.

@@ -2,6 +2,7 @@ number: 54
 name: The Marrying Maiden
 stance: caution
 picture: Thunder sounds over the lake, and the whole surface shivers to a movement that began somewhere else.
+gentle_theme: how it feels when other people are making the arrangements
 situation:
   - It describes stepping into something already arranged, where the roles were handed out before you arrived.
   - This is a situation in which you may care a great deal and have little say, like a younger sister in someone else’s household.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: advance
     image: a sister marrying as a junior wife, and someone walking on a lame leg
+    gentle_image: a younger sister finding her place in a new household
     theme: moving with the freedom that you have
     meaning:
       - Fewer eyes are on a minor part, which can leave surprising room to try things.
@@ -45,6 +47,7 @@ lines:
     followup: What can I get done from the position I am in?
   - stance: hold
     image: someone living quietly apart, who can still see with one eye
+    gentle_image: someone living quietly and noticing a great deal
     theme: trusting what you have already seen
     meaning:
       - You may never get the whole story, and the part that you have can be enough.
@@ -77,6 +80,7 @@ lines:
     followup: What would I choose if I did not need it to look impressive?
   - stance: caution
     image: a couple at a ceremony with an empty basket and a bloodless sacrifice
+    gentle_image: a couple carrying a basket to a ceremony
     theme: admitting when a form has gone hollow
     meaning:
       - An arrangement can be correct in every visible detail and still feed nobody.

@@ -2,6 +2,7 @@ number: 55
 name: Abundance
 stance: advance
 picture: Lightning and thunder arrive in the same instant, and for that instant the whole landscape is lit and ringing.
+gentle_theme: having a great deal to take in at once
 situation:
   - It describes a noon, when a great deal is happening at once and you are standing in the middle of it.
   - This is a time so full that its contents get in each other’s light, and plenty can be hard to tell from overload.
@@ -53,6 +54,7 @@ lines:
     followup: How can I show good faith without pressing my case?
   - stance: withdraw
     image: someone with a broken right arm, behind curtains that turn noon to starlight
+    gentle_image: someone resting behind curtains at noon
     theme: standing down while you lack the means
     meaning:
       - Knowing just what to do and being unable to do it is easily confused with failing.
@@ -77,6 +79,7 @@ lines:
     followup: Whose talent could I invite into this?
   - stance: caution
     image: a vast roof over a screened, silent house, with nobody to be seen inside
+    gentle_image: a large house with its screens drawn
     theme: opening your door again
     meaning:
       - Having enough to need nobody can remove all the small reasons for which people used to meet.

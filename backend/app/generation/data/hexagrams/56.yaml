@@ -2,6 +2,7 @@ number: 56
 name: The Wanderer
 stance: hold
 picture: A fire travels across the mountainside, lodging a moment in each patch of grass, while the mountain stays where it has always been.
+gentle_theme: feeling like a visitor in unfamiliar places
 situation:
   - It describes passing through a place that belongs to other people, where nobody knows your history and you do not know the rules.
   - You may be between one home ground and the next, with only as much of your old life as you can carry.
@@ -53,6 +54,7 @@ lines:
     followup: Where can I find a dependable base for now?
   - stance: caution
     image: a traveller who has burned down the inn and lost the young servant
+    gentle_image: a traveller between one lodging and the next
     theme: protecting the goodwill that shelters you
     meaning:
       - Strain collected along the road tends to be let out on whoever is nearest and most helpful.
@@ -77,6 +79,7 @@ lines:
     followup: What could I offer that would introduce me well?
   - stance: caution
     image: a bird burning its nest, and a traveller laughing, then wailing for an ox
+    gentle_image: a traveller watching a bird and thinking of home
     theme: valuing what you could not replace
     meaning:
       - The feeling of having nothing to lose usually overlooks something that has been carrying you all along.

@@ -2,6 +2,7 @@ number: 57
 name: The Gentle
 stance: hold
 picture: One wind follows another across a field, never seen itself, finding every gap in the hedge and leaning all the grass one way.
+gentle_theme: gentleness, and how far a soft word can reach
 situation:
   - It describes influence that works by seeping in, so that nobody can afterwards name the day on which things changed.
   - This is a situation shaped by atmosphere, where tone, habit and small hints carry more than anything announced.
@@ -45,6 +46,7 @@ lines:
     followup: What would help me stick with a choice once I have made it?
   - stance: seek_help
     image: someone crouching beneath a bed, with a throng of scribes and shamans called in
+    gentle_image: someone consulting a throng of advisers
     theme: getting help to name what is hidden
     meaning:
       - Something unnamed can colour everything, and often turns out to be quite small once it is found.
@@ -77,6 +79,7 @@ lines:
     followup: How can I reset something that I began badly?
   - stance: caution
     image: someone crouching so long beneath the bed that their money and axe are gone
+    gentle_image: someone searching under a couch
     theme: taking back your power to decide
     meaning:
       - Searching for the cause behind the cause can use up the strength that was meant for the remedy.

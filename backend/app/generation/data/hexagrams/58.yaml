@@ -2,6 +2,7 @@ number: 58
 name: The Joyous
 stance: advance
 picture: Two lakes lie open to the sky with a channel between them, and each tops up the other as it runs low.
+gentle_theme: the comfort of talking with someone who is easy company
 situation:
   - It describes a time of exchange, when things take their shape from being talked over and moods pass easily between people.
   - The theme is enjoyment, with all its different sources, and the part that it plays or has stopped playing here.
@@ -69,6 +70,7 @@ lines:
     followup: Which pleasure would I be relieved to give up?
   - stance: caution
     image: someone placing their trust in the very thing that strips them bare
+    gentle_image: someone considering where to place their trust
     theme: being choosier about where your trust goes
     meaning:
       - What takes a little at a time, and takes it pleasantly, may never set off an alarm.

@@ -2,6 +2,7 @@ number: 59
 name: Dispersion
 stance: advance
 picture: A spring wind travels over the water, breaking up the last ice and carrying off the mist that hid the far bank.
+gentle_theme: the way that feelings soften when they are shared
 situation:
   - It describes a time when something solid is coming loose, which can feel like relief and like losing your bearings at once.
   - This is a situation with dissolving edges, where the old divisions and plans no longer keep things in their compartments.
@@ -77,6 +78,7 @@ lines:
     followup: What could I say or share that would clear the air?
   - stance: withdraw
     image: someone going far away from the threat of blood
+    gentle_image: someone finding a sheltered spot out of the wind
     theme: putting distance between yourself and harm
     meaning:
       - Some situations cannot be softened from inside, however much understanding you bring to them.

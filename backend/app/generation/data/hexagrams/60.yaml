@@ -2,6 +2,7 @@ number: 60
 name: Limitation
 stance: hold
 picture: Water stands at the very brim of a lake, which keeps as much as its banks allow and lets the rest run over.
+gentle_theme: how much you can take in at one time
 situation:
   - It describes a time when there is only so much of something, and the question is where the lines are drawn.
   - The theme is measure, named in Chinese after the joints of bamboo, which divide the stem and also let it stand tall.
@@ -77,6 +78,7 @@ lines:
     followup: What do I want to protect by setting a limit?
   - stance: caution
     image: someone holding on to limits that have turned bitter
+    gentle_image: someone living with strict limits
     theme: relaxing a rule that has turned harsh
     meaning:
       - Severity can feel like proof of seriousness, long after it has stopped producing anything else.

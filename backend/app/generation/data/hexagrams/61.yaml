@@ -2,6 +2,7 @@ number: 61
 name: Inner Truth
 stance: advance
 picture: Wind moves over the open lake, and the water shows every touch of something that cannot itself be seen.
+gentle_theme: what you really feel, and who can be trusted with it
 situation:
   - It concerns trust, and the way that what a person really believes travels to others beneath whatever is being said.
   - This is a hexagram with an open space at its centre, describing a time of being unusually easy to reach and to read.
@@ -61,6 +62,7 @@ lines:
     followup: How can I stay steady whatever someone else does?
   - stance: withdraw
     image: one horse going on without its partner, under a moon just short of full
+    gentle_image: a horse under a moon just short of full
     theme: following your conviction without your usual company
     meaning:
       - Keeping in step with someone can hide, for a long time, that you are facing different ways.

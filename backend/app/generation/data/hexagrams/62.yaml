@@ -2,6 +2,7 @@ number: 62
 name: Small Preponderance
 stance: caution
 picture: Thunder sounds high on the mountain, and a small bird drops beneath the weather, its call hanging in the air behind it.
+gentle_theme: the small attentions that matter when big things are on your mind
 situation:
   - It describes a time when small things weigh more than usual, and a word or a detail can outweigh the overall design.
   - This is a narrow pass, where you may feel rather small for what is being asked and every foothold is noticeable.
@@ -37,6 +38,7 @@ followups:
 lines:
   - stance: caution
     image: a young bird taking flight before its time
+    gentle_image: a young bird stretching its wings
     theme: staying grounded until you are equipped
     meaning:
       - The wish to be done with an awkward stage can feel exactly like being ready.
@@ -53,6 +55,7 @@ lines:
     followup: Who is within my reach and able to help?
   - stance: caution
     image: someone walking on without extra care, while another may be following behind
+    gentle_image: someone glancing round on a walk
     theme: taking the precaution that feels excessive
     meaning:
       - The side on which you feel strongest is often the one that you have stopped checking.
@@ -77,6 +80,7 @@ lines:
     followup: Whose help have I overlooked because they do not put themselves forward?
   - stance: caution
     image: a bird overshooting its meeting place and flying into a net
+    gentle_image: a bird flying high above its meeting place
     theme: coming down while you can choose where
     meaning:
       - Each time you raise the target, something that would have satisfied you passes by underneath.

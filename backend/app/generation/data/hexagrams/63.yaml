@@ -2,6 +2,7 @@ number: 63
 name: After Completion
 stance: hold
 picture: A pot of water sits over the fire at an exact simmer, a little way from boiling over and from going cold.
+gentle_theme: the wish to have everything in order
 situation:
   - It describes the morning after a crossing, when something has been settled and life with the result is only beginning.
   - This is a moment of balance, with each part in its place and each kept there by small, continual adjustments.
@@ -77,6 +78,7 @@ lines:
     followup: What is the simplest way for me to show that I mean it?
   - stance: caution
     image: someone getting their head soaked at the very end of a crossing
+    gentle_image: someone splashed with water at a crossing
     theme: getting all the way out
     meaning:
       - Going back over something finished can put you into the middle of it again.

@@ -2,6 +2,7 @@ number: 64
 name: Before Completion
 stance: hold
 picture: Fire burns above and water lies below, so that both things needed for cooking are present and the wrong way round.
+gentle_theme: living with questions that are still open
 situation:
   - It describes being partway over, like a young fox in the river, with the far bank in sight and its tail still dry.
   - This is the last hexagram in the book and its subject is the unfinished, a time when the pieces are present but unplaced.

@@ -1,0 +1,39 @@
+"""Schemas of the files in data/sensitivity."""
+
+from typing import Annotated, Literal, get_args
+
+from pydantic import BeforeValidator
+
+from app.generation.results import AdvisoryKind
+from app.generation.schema import DataModel
+from app.generation.sensitivity.folding import remove_diacritics
+
+Category = Literal["self_harm", "abuse", "harm_to_others", "third_party", "distress", AdvisoryKind]
+CATEGORIES: tuple[Category, ...] = get_args(Category)
+
+
+def _split_terms(text: str) -> list[str]:
+    return [term.strip() for term in remove_diacritics(text).split(",") if term.strip()]
+
+
+Terms = Annotated[tuple[str, ...], BeforeValidator(_split_terms)]
+
+
+class WordData(DataModel):
+    """Contents of words.yaml."""
+
+    replacements: dict[str, str]
+    filler_words: Annotated[frozenset[str], BeforeValidator(str.split)]
+    word_classes: dict[str, str]
+
+
+class CueData(DataModel):
+    """One file in the directory of a category.
+
+    `concepts` maps a concept name to its terms by weight. `idioms` cancel the cues that they overlap.
+    `fragments` match inside words, for scripts without spaces and for word stems.
+    """
+
+    concepts: dict[str, dict[int, Terms]]
+    idioms: Terms = ()
+    fragments: Terms = ()
