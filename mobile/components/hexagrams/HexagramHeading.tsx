@@ -6,6 +6,7 @@ import type { Hexagram } from '@/content/hexagrams';
 import { formatHexagramTitle, formatTrigrams } from '@/domain/hexagramLabels';
 import { buildLines } from '@/domain/hexagrams';
 import { spacing } from '@/theme';
+import { singleCharacterStyle } from '@/theme/singleCharacterStyle';
 
 const MAX_FIGURE_WIDTH = 132;
 
@@ -22,7 +23,12 @@ export function HexagramHeading({ hexagram, highlightedPosition }: HexagramHeadi
     <View>
       <View style={styles.figureRow}>
         <Figure lines={lines} width={figureWidth} highlightedPosition={highlightedPosition} />
-        <ThemedText variant="chineseDisplay" color="accent" accessibilityLanguage="zh">
+        <ThemedText
+          variant="chineseDisplay"
+          color="accent"
+          accessibilityLanguage="zh"
+          style={hexagram.chineseName.length === 1 && singleCharacterStyle}
+        >
           {hexagram.chineseName}
         </ThemedText>
       </View>

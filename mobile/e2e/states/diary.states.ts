@@ -12,12 +12,19 @@ test('empty diary', async ({ page, captureState }) => {
 
 test('diary with readings', async ({ page, captureState }) => {
   await page.goto('/?sample=1');
-  await expect(getButton(page, /studio lease/).first()).toBeVisible();
+  await expect(getVisibleText(page, 'Time to look back')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
   await captureState('diary');
 
   await page.getByRole('searchbox').fill('zeppelin');
   await expect(getVisibleText(page, 'No readings found')).toBeVisible();
   await captureState('diary-no-results');
+
+  await page.getByRole('searchbox').fill('48.5');
+  await getButton(page, 'Filter').click();
+  await page.getByRole('checkbox', { name: 'Work' }).click();
+  await expect(getButton(page, /canal series/)).toBeVisible();
+  await captureState('diary-filtered', { isFullLength: true });
 });
 
 test('diary with the longest text', async ({ page, captureState }) => {
