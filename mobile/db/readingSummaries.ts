@@ -11,8 +11,8 @@ export function hasText(column: SQLiteColumn): SQL<boolean> {
   return sql`(trim(${column}, char(9, 10, 13, 32)) <> '')`.mapWith(Boolean);
 }
 
-/** Selects a `ReadingSummary` from the `readings` table. */
-export const summarySelection = {
+/** Selects a `ReadingPreview` from the `readings` table. */
+export const previewSelection = {
   id: readings.id,
   question: readings.question,
   createdAt: readings.createdAt,
@@ -21,11 +21,6 @@ export const summarySelection = {
   status: readings.status,
   hasNotes: hasText(readings.notes),
   hasOutcome: hasText(readings.outcome),
-};
-
-/** Selects a `ReadingPreview` from the `readings` table. */
-export const previewSelection = {
-  ...summarySelection,
   outcomeExcerpt: sql<string>`substr(${readings.outcome}, 1, ${OUTCOME_EXCERPT_LENGTH})`,
 };
 

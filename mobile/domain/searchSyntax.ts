@@ -8,7 +8,7 @@ const MAX_TOKEN_COUNT = 100;
 const MAX_NAME_WORD_COUNT = 4;
 
 /** A number followed by an arrow is one token, whatever spaces surround the arrow. */
-const TOKEN = /\d[\d.,]{0,13} *(?:-?>|→)(?: *\d+)?(?!\S)|\S+/g;
+const TOKEN = /\d[\d.,]{0,13} *(?:-?>|→) *\d*(?!\S)|\S+/g;
 const ARROW = /-?>|→/;
 /** A trailing separator is accepted, so that results stay while the next digit is typed. */
 const PRIMARY_NOTATION = /^\d{1,2}(?:\.[1-6](?:[.,][1-6])*)?[.,]?$/;
@@ -73,7 +73,9 @@ export function parseSearchQuery(searchQuery: string): SearchTerm[] {
   while (tokens.length > 0) {
     const nameTerm = parseName(tokens);
     const [token] = tokens.splice(0, nameTerm?.words.length ?? 1);
-    terms.push(nameTerm ?? parseNotation(token) ?? { kind: 'words', words: token.split(/ +/), hexagramNumbers: [] });
+    terms.push(
+      nameTerm ?? parseNotation(token) ?? { kind: 'words', words: token.trim().split(/ +/), hexagramNumbers: [] },
+    );
   }
   return terms;
 }

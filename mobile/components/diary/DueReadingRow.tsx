@@ -7,7 +7,12 @@ import type { Reading } from '@/domain/reading';
 import { useNow } from '@/state/appState';
 import { spacing, useIsStackedLayout } from '@/theme';
 
-export function DueReadingRow({ reading, onDismiss }: { reading: Reading; onDismiss(): void }): ReactElement {
+interface DueReadingRowProps {
+  reading: Reading;
+  onDismiss(reading: Reading): void;
+}
+
+export function DueReadingRow({ reading, onDismiss }: DueReadingRowProps): ReactElement {
   const now = useNow();
   const isStacked = useIsStackedLayout();
   return (
@@ -23,7 +28,7 @@ export function DueReadingRow({ reading, onDismiss }: { reading: Reading; onDism
       <Touchable
         aria-label={`Dismiss: ${reading.question}`}
         accessibilityHint="Clears the date to look back on it"
-        onPress={onDismiss}
+        onPress={() => onDismiss(reading)}
         style={[styles.dismissButton, isStacked && styles.stackedDismissButton]}
       >
         <ThemedText variant="option" color="secondaryText">

@@ -32,7 +32,7 @@ export function DueReadings(): ReactElement | null {
     <Section title="Time to look back" status={hasMore ? `${dueReadings.length} of ${totalCount}` : undefined}>
       <ListGroup>
         {dueReadings.map((reading) => (
-          <DueReadingRow key={reading.id} reading={reading} onDismiss={() => dismissReading(reading)} />
+          <DueReadingRow key={reading.id} reading={reading} onDismiss={dismissReading} />
         ))}
         {hasMore && (
           <Button label="Show more" variant="plain" onPress={() => setRowLimit(rowLimit + ROW_LIMIT_INCREMENT)} />

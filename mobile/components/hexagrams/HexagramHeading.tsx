@@ -5,7 +5,7 @@ import { LargeTitle, ThemedText } from '@/components/ui';
 import type { Hexagram } from '@/content/hexagrams';
 import { formatHexagramTitle, formatTrigrams } from '@/domain/hexagramLabels';
 import { buildLines } from '@/domain/hexagrams';
-import { spacing } from '@/theme';
+import { spacing, useIsStackedLayout } from '@/theme';
 import { singleCharacterStyle } from '@/theme/singleCharacterStyle';
 
 const MAX_FIGURE_WIDTH = 132;
@@ -17,6 +17,7 @@ interface HexagramHeadingProps {
 }
 
 export function HexagramHeading({ hexagram, highlightedPosition }: HexagramHeadingProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   const figureWidth = Math.min(MAX_FIGURE_WIDTH, useWindowDimensions().width / 3);
   const lines = buildLines(hexagram, highlightedPosition === undefined ? [] : [highlightedPosition]);
   return (
@@ -27,7 +28,7 @@ export function HexagramHeading({ hexagram, highlightedPosition }: HexagramHeadi
           variant="chineseDisplay"
           color="accent"
           accessibilityLanguage="zh"
-          style={hexagram.chineseName.length === 1 && singleCharacterStyle}
+          style={hexagram.chineseName.length === 1 && !isStacked && singleCharacterStyle}
         >
           {hexagram.chineseName}
         </ThemedText>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '@/test/pressControl';
 import { buildReading, listStoredReadings } from '@/test/readings';
 import { advanceTime, renderApp } from '@/test/renderApp';
@@ -46,6 +46,19 @@ test('shows the chosen date on the reading', async () => {
   await pressControl('Done');
 
   expect(screen.getByRole('button', { name: 'Look back on' })).toHaveTextContent(/Tue 9 Feb/);
+});
+
+test('closes one screen on a double tap of Done', async () => {
+  await openReviewDate();
+  const doneButton = screen.getByRole('button', { name: 'Done' });
+
+  act(() => {
+    fireEvent.press(doneButton);
+    fireEvent.press(doneButton);
+  });
+  await advanceTime();
+
+  expect(screen).toHavePathname('/reading/first');
 });
 
 test('keeps the date when a note is typed afterwards', async () => {

@@ -17,7 +17,10 @@ test('hexagram library', async ({ page, captureState }) => {
   await page.getByRole('searchbox').fill('xiao guo');
   await getButton(page, /^Hexagram 62/).click();
   await expect(getVisibleText(page, /^Not yet$/)).toBeVisible();
-  await captureState('hexagram-longest-name', { isFullLength: true });
+  await captureState('hexagram-longest-name');
+
+  await getButton(page, /Nuclear/).scrollIntoViewIfNeeded();
+  await captureState('hexagram-relations');
 });
 
 test('hexagram with readings', async ({ page, captureState }) => {
