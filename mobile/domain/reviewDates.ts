@@ -2,6 +2,7 @@ import { add } from 'date-fns/add';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
+import { formatIsoDay } from './dayRanges';
 
 const PRESET_INTERVALS = [
   { label: 'In a week', duration: { weeks: 1 } },
@@ -9,13 +10,8 @@ const PRESET_INTERVALS = [
   { label: 'In three months', duration: { months: 3 } },
 ];
 
-/** Returns the day of `date` in the device's time zone, as yyyy-MM-dd. */
-export function toCalendarDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
-}
-
 export function listReviewPresets(now: Date): { label: string; reviewDate: string }[] {
-  return PRESET_INTERVALS.map(({ label, duration }) => ({ label, reviewDate: toCalendarDate(add(now, duration)) }));
+  return PRESET_INTERVALS.map(({ label, duration }) => ({ label, reviewDate: formatIsoDay(add(now, duration)) }));
 }
 
 /** Examples: "Tue 9 Feb", "9 Feb 2028". */

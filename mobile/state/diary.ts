@@ -8,8 +8,8 @@ import {
 } from '@tanstack/react-query';
 import { DIARY_PAGE_SIZE, listDiaryPage, type DiaryCursor, type DiaryFilter } from '@/db/diary';
 import { listDueReadings, type DueReadingPage } from '@/db/dueReadings';
+import { formatIsoDay } from '@/domain/dayRanges';
 import type { ReadingPreview } from '@/domain/readingPreview';
-import { toCalendarDate } from '@/domain/reviewDates';
 import { useNow } from './appState';
 import { JOURNAL_KEY } from './journal';
 import { useServices } from './services';
@@ -36,7 +36,7 @@ export function useDiaryQuery(filter: DiaryFilter): UseInfiniteQueryResult<Readi
 
 export function useDueReadingsQuery(limit: number): UseQueryResult<DueReadingPage> {
   const { database } = useServices();
-  const today = toCalendarDate(useNow());
+  const today = formatIsoDay(useNow());
   return useQuery({
     queryKey: [JOURNAL_KEY, 'due', today, limit],
     queryFn: () => database.runQuery((session) => listDueReadings(session, today, limit)),

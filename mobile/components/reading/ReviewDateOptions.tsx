@@ -2,7 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, ListGroup, ListRow, Touchable } from '@/components/ui';
-import { formatReviewDate, listReviewPresets, toCalendarDate } from '@/domain/reviewDates';
+import { formatIsoDay } from '@/domain/dayRanges';
+import { formatReviewDate, listReviewPresets } from '@/domain/reviewDates';
 import { spacing } from '@/theme';
 
 interface OptionRowProps {
@@ -49,7 +50,7 @@ export function ReviewDateOptions({ reviewDate, now, onChange }: ReviewDateOptio
         <OptionRow
           label="On another date"
           isSelected={reviewDate !== null && presets.every((preset) => preset.reviewDate !== reviewDate)}
-          onSelect={() => onChange(toCalendarDate(addDays(now, 1)))}
+          onSelect={() => onChange(formatIsoDay(addDays(now, 1)))}
         />
       </ListGroup>
     </View>

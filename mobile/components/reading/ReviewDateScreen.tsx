@@ -4,8 +4,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, FieldError, ListGroup, ListRow, ScrollScreen, ThemedText } from '@/components/ui';
+import { formatIsoDay } from '@/domain/dayRanges';
 import type { Reading } from '@/domain/reading';
-import { toCalendarDate } from '@/domain/reviewDates';
 import { useNow } from '@/state/appState';
 import { useUpdateReading } from '@/state/readings';
 import { useServices } from '@/state/services';
@@ -43,7 +43,7 @@ export function ReviewDateScreen({ reading }: { reading: Reading }): ReactElemen
               value={selectedDate}
               // A picker cannot display a value below its minimum, and a due date is in the past.
               minimumDate={min([startOfDay(now), selectedDate])}
-              onChange={(date) => saveReviewDate(toCalendarDate(date))}
+              onChange={(date) => saveReviewDate(formatIsoDay(date))}
             />
           </ListRow>
         </ListGroup>
