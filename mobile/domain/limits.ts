@@ -2,6 +2,7 @@ import { countCodePoints, formatCount } from './text';
 
 // Lengths are in code points.
 export const MAX_QUESTION_LENGTH = 500;
+export const MIN_REPHRASE_LENGTH = 3;
 export const MAX_EDITOR_TEXT_LENGTH = 100_000;
 
 /** The earliest date that can be chosen. It lies in the year 1900 in UTC from every time zone. */

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { GeneratedTextLinks } from '@/components/coach/GeneratedTextLinks';
 import { HexagramText } from '@/components/text/HexagramText';
 import { HeaderButton, ScrollScreen } from '@/components/ui';
 import { getHexagram } from '@/domain/hexagrams';
@@ -43,6 +44,7 @@ export function ReadingDetail({ reading }: { reading: Reading }): ReactElement {
       <HexagramText hexagram={getHexagram(reading.primaryNumber)} />
       <ChangingLines cast={reading} />
       {reading.resultingNumber !== null && <HexagramText hexagram={getHexagram(reading.resultingNumber)} />}
+      <GeneratedTextLinks reading={reading} />
       <View
         style={styles.notes}
         onLayout={(event) => {
