@@ -50,6 +50,22 @@ async function typeLine(step: Step, shouldReplaceLastLine: boolean) {
   editor.setText(field, [...lines, line].join('\n'));
 }
 
+async function typeDuringSave(step: Step) {
+  await typeLine(step, false);
+  await typeLine(step, false);
+}
+
+/** Advances `updatedAt` without a version entry, so it must not undo a deletion. */
+async function addInterpretation({ device, choice, createId }: Step) {
+  const reading = selectItem(await openDiary(device), choice);
+  if (!reading) return;
+  const { id: readingId, lines } = reading;
+  const createdAt = device.clock.getNow().toISOString();
+  await device.editReading(readingId, {
+    interpretations: [{ id: createId(), readingId, kind: 'custom', text: 'Wait.', lines, createdAt }],
+  });
+}
+
 /** The screen's query reloads some time after a pull. */
 async function reloadOpenReading({ device }: Step) {
   const reading = (await device.listReadings()).find(({ id }) => id === device.openReading?.readingId);
@@ -107,16 +123,18 @@ async function deliverMessages({ messages, choice }: Step) {
 export const ACTIONS: Record<string, [weight: number, runAction: (step: Step) => unknown]> = {
   createReading: [1, ({ device, createId }) => device.storeReadings([buildReading({ id: createId() })])],
   openReading: [3, openReading],
-  appendLine: [14, (step) => typeLine(step, false)],
+  typeDuringSave: [6, typeDuringSave],
+  appendLine: [8, (step) => typeLine(step, false)],
   replaceLine: [3, (step) => typeLine(step, true)],
   reloadOpenReading: [5, reloadOpenReading],
-  deleteReading: [2, deleteReading],
+  addInterpretation: [3, addInterpretation],
+  deleteReading: [5, deleteReading],
   exportBackup: [2, async ({ device, backupTexts }) => backupTexts.push(await device.exportBackup())],
   importByMerging: [1, (step) => importBackup(step, 'merge')],
   importByReplacing: [1, (step) => importBackup(step, 'replace')],
-  signOutKeepingJournal: [1, signOutKeepingJournal],
+  signOutKeepingJournal: [3, signOutKeepingJournal],
   signOutClearingJournal: [1, signOutClearingJournal],
-  signIn: [10, signIn],
+  signIn: [7, signIn],
   startSync: [18, ({ device }) => void device.syncJournal()],
   deliverMessages: [24, deliverMessages],
   dropMessage: [3, ({ messages }) => messages.shift()?.drop()],

@@ -1,10 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 import { createStore } from '@/services/store';
 import type { NotesEditor } from '@/state/notesEditor';
-import { createFakeServer, TEST_EMAIL } from '../fakeServer';
+import { createFakeServer, TEST_EMAIL, type FakeRequest } from '../fakeServer';
 import { buildReading, TEST_NOW } from '../readings';
 import { createSyncedDevice } from '../testDevice';
 import { createEditHistory } from './editHistory';
+
+const MIN_READING_COUNT = 2;
 
 export type Simulation = Awaited<ReturnType<typeof createSimulation>>;
 export type SimulatedDevice = Simulation['devices'][number];
@@ -34,7 +36,6 @@ export async function createSimulation() {
       api: server.createClient(network),
       clock: { getNow: time.getState },
       randomSource: { getByte: () => 0, createUuid: createId },
-      readings: [buildReading({ id: 'shared' })],
     });
     const openReading = null as { readingId: string; editor: NotesEditor } | null;
     return { ...device, network, time, openReading, email: TEST_EMAIL };
@@ -46,23 +47,34 @@ export async function createSimulation() {
     });
   }
 
-  const devices = [await createDevice(), await createDevice(), await createDevice()];
-  server.setInterceptor(async ({ route }, forwardRequest) => {
+  async function holdMessages({ route }: FakeRequest, forwardRequest: () => Promise<Response>) {
     if (!route.includes('/sync/')) return forwardRequest();
     await waitForDelivery();
     const response = await forwardRequest();
     await waitForDelivery();
     return response;
-  });
+  }
+
+  const devices = [await createDevice(), await createDevice(), await createDevice()];
+
+  /** Gives every device the same readings to contend for, then starts holding messages. */
+  async function startEpisode() {
+    while ((await devices[0].listReadings()).length < MIN_READING_COUNT) {
+      await devices[0].storeReadings([buildReading({ id: createId() })]);
+      for (const device of devices) await device.syncJournal();
+    }
+    server.setInterceptor(holdMessages);
+  }
 
   /** Ends all faults, signs every device in to the first account, and lets each sync twice. */
   async function convergeDevices() {
     await setImmediate();
     server.setInterceptor(null);
-    for (const message of messages) message.drop();
+    for (const message of messages.splice(0)) message.drop();
     for (const device of devices) {
       device.network.setState({ isOnline: true });
       if (device.email !== TEST_EMAIL) await device.signOut('keep');
+      device.email = TEST_EMAIL;
       if (!device.isSignedIn()) await device.signIn();
     }
     for (const device of [...devices, ...devices]) await device.syncJournal();
@@ -75,6 +87,7 @@ export async function createSimulation() {
     backupTexts: [] as string[],
     history: createEditHistory(),
     createId,
+    startEpisode,
     convergeDevices,
   };
 }
