@@ -27,6 +27,8 @@ function useAppSwitcherProtection(isEnabled: boolean): void {
 
 interface JournalLock {
   isLocked: boolean;
+  /** Also false behind a prompt, because a link arrives before the return that checks the prompt's timeout. */
+  canOpenScreens: boolean;
   hasUnlockFailed: boolean;
   unlockJournal(): void;
 }
@@ -36,6 +38,7 @@ export function useJournalLock(): JournalLock {
   const { clock, deviceLock } = useServices();
   const { isLockEnabled } = usePreferences();
   const [isLocked, setIsLocked] = useState(isLockEnabled);
+  const [isBehindPrompt, setIsBehindPrompt] = useState(false);
   const backgroundPeriod = useRef<{ startTime: number; timeoutMs: number } | null>(null);
   const unlocking = useExclusiveMutation(async () => {
     if (await requestAccess(deviceLock, 'Unlock your journal')) setIsLocked(false);
@@ -56,13 +59,15 @@ export function useJournalLock(): JournalLock {
       startTime: clock.getNow().getTime(),
       timeoutMs: isCausedByPrompt ? SYSTEM_PROMPT_TIMEOUT_MS : 0,
     };
-    if (!isCausedByPrompt) setIsLocked(true);
+    if (isCausedByPrompt) setIsBehindPrompt(true);
+    else setIsLocked(true);
   });
 
   // Timers do not run in the background, so the timeout is checked on return.
   useAppStateListener('active', () => {
     const period = backgroundPeriod.current;
     backgroundPeriod.current = null;
+    setIsBehindPrompt(false);
     // The absolute value covers a clock that was set back.
     if (period && Math.abs(clock.getNow().getTime() - period.startTime) >= period.timeoutMs) {
       setIsLocked(true);
@@ -70,7 +75,12 @@ export function useJournalLock(): JournalLock {
     }
   });
 
-  return { isLocked, hasUnlockFailed: unlocking.isError, unlockJournal: unlocking.mutate };
+  return {
+    isLocked,
+    canOpenScreens: !isLocked && !isBehindPrompt,
+    hasUnlockFailed: unlocking.isError,
+    unlockJournal: unlocking.mutate,
+  };
 }
 
 export interface LockSetting {

@@ -28,7 +28,7 @@ export function LineOdds({ method }: { method: CastMethod }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingVertical: spacing.lg },
+  item: { gap: spacing.xs, paddingVertical: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flexGrow: 1 },
 });

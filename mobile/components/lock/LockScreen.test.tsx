@@ -196,6 +196,16 @@ describe('in the background with a prompt or picker open', () => {
     expect(isLocked()).toBe(Platform.select({ android: false, ios: true }));
   });
 
+  test('does not mount a screen that a link opens before the timeout is checked', async () => {
+    await renderUnlocked();
+    await trackSystemPrompt(() => setAppState('background'));
+
+    act(() => router.navigate('/manual'));
+    await advanceTime();
+
+    expect(screen.queryByText('Manual entry', { includeHiddenElements: true })).toBeNull();
+  });
+
   test.each([
     ['a minute has passed', 60],
     ['the clock was set back an hour', -3600],

@@ -50,6 +50,14 @@ test('keeps a cast in progress', async () => {
   expect(screen.getAllByLabelText(/not cast yet/)).toHaveLength(4);
 });
 
+test('keeps a sign-in in progress', async () => {
+  const { notifier } = await renderApp('/sign-in');
+
+  await pressReminder(notifier);
+
+  expect(screen).toHavePathname('/sign-in');
+});
+
 test('stores a note that is being typed before it opens New reading', async () => {
   const { notifier, database } = await renderApp(`/reading/${reading.id}`, { readings: [reading] });
   fireEvent.changeText(screen.getByLabelText('Notes'), 'Ask about the lease');

@@ -1,15 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DeferredMount } from '@/components/lock/DeferredMount';
 import { LockableView } from '@/components/lock/LockableView';
 import { LockScreen } from '@/components/lock/LockScreen';
-import { MountWhenUnlocked } from '@/components/lock/MountWhenUnlocked';
 import { ReminderPressHandler } from '@/components/reminders/ReminderPressHandler';
 import { useJournalLock } from '@/state/journalLock';
 import { useExpiredDraftFinalization } from '@/state/readings';
 import { useReminderRescheduling } from '@/state/reminders';
 
 export function RootNavigator(): ReactElement {
-  const { isLocked, hasUnlockFailed, unlockJournal } = useJournalLock();
+  const { isLocked, canOpenScreens, hasUnlockFailed, unlockJournal } = useJournalLock();
   useExpiredDraftFinalization();
   useReminderRescheduling();
   return (
@@ -17,10 +17,12 @@ export function RootNavigator(): ReactElement {
       <LockableView isLocked={isLocked}>
         <Stack
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => <MountWhenUnlocked isLocked={isLocked}>{children}</MountWhenUnlocked>}
+          // A link must not start a screen's effects, such as an export, beneath the lock.
+          screenLayout={({ children }) => <DeferredMount canMount={canOpenScreens}>{children}</DeferredMount>}
         />
       </LockableView>
-      {isLocked ? <LockScreen hasUnlockFailed={hasUnlockFailed} onUnlock={unlockJournal} /> : <ReminderPressHandler />}
+      {isLocked && <LockScreen hasUnlockFailed={hasUnlockFailed} onUnlock={unlockJournal} />}
+      {canOpenScreens && <ReminderPressHandler />}
     </>
   );
 }
