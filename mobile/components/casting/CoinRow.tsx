@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ThemedText } from '@/components/ui';
 import { HEADS, TAILS, tossCoins, type CoinValue } from '@/domain/coins';
 import { spacing, useIsStackedLayout } from '@/theme';
 import type { CastAnimationProps } from './castPresentations';
 import { Coin } from './Coin';
+import { ResultLabel } from './ResultLabel';
 
 const INITIAL_COINS: CoinValue[] = [HEADS, TAILS, HEADS];
 
 export function CoinRow({ randomBytes, isAnimating, scale }: CastAnimationProps): ReactElement {
   const coins = randomBytes.map(tossCoins).at(-1)?.coins;
   const separator = useIsStackedLayout() ? '\n' : ' · ';
-  const isResultHidden = !coins || isAnimating;
   return (
     <View style={styles.row}>
       {(coins ?? INITIAL_COINS).map((value, index) => (
@@ -23,15 +22,9 @@ export function CoinRow({ randomBytes, isAnimating, scale }: CastAnimationProps)
             isTossed={coins !== undefined}
             scale={scale}
           />
-          <ThemedText
-            variant="detail"
-            color="secondaryText"
-            isCentered
-            aria-hidden={isResultHidden}
-            style={isResultHidden && styles.hidden}
-          >
+          <ResultLabel isHidden={!coins || isAnimating}>
             {`${value === HEADS ? 'Heads' : 'Tails'}${separator}${value}`}
-          </ThemedText>
+          </ResultLabel>
         </View>
       ))}
     </View>
@@ -41,5 +34,4 @@ export function CoinRow({ randomBytes, isAnimating, scale }: CastAnimationProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-evenly' },
   column: { alignItems: 'center', gap: spacing.md },
-  hidden: { opacity: 0 },
 });

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
-import { ThemedText } from '@/components/ui';
 import { divideStalks, STALK_COUNT, type StalkDivision } from '@/domain/yarrow';
 import { useServices } from '@/state/services';
 import { spacing } from '@/theme';
 import type { CastAnimationProps } from './castPresentations';
+import { ResultLabel } from './ResultLabel';
 import { Stalk } from './Stalk';
 import {
   CANVAS_HEIGHT,
@@ -63,17 +63,9 @@ export function StalkCanvas({ randomBytes, isAnimating, scale }: CastAnimationPr
           />
         ))}
       </View>
-      <ThemedText
-        variant="detail"
-        color="secondaryText"
-        isCentered
-        aria-hidden={isAnimating}
-        style={isAnimating && styles.hidden}
-      >
-        {describeDivision(divisions.at(-1))}
-      </ThemedText>
+      <ResultLabel isHidden={isAnimating}>{describeDivision(divisions.at(-1))}</ResultLabel>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ column: { gap: spacing.sm }, hidden: { opacity: 0 } });
+const styles = StyleSheet.create({ column: { gap: spacing.sm } });

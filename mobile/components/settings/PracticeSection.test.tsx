@@ -3,7 +3,8 @@ import { createFakeDeviceLock } from '@/test/fakeDeviceLock';
 import { createFakePreferenceStorage } from '@/test/fakeServices';
 import { advanceTime, renderApp, setAppState } from '@/test/renderApp';
 
-const getLockSwitch = () => screen.getByRole('switch', { name: 'Lock the journal' });
+// Testing Library does not find Android's native switch by role.
+const getLockSwitch = () => screen.getByLabelText('Lock the journal');
 
 function renderSettings(preferences = {}, deviceLock = createFakeDeviceLock()) {
   return renderApp('/settings', { preferenceStorage: createFakePreferenceStorage(preferences), deviceLock });
