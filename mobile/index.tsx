@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
 import { resolveBaseUrl } from '@/api/baseUrl';
 import { createApiClient } from '@/api/client';
@@ -27,7 +26,8 @@ void SplashScreen.preventAutoHideAsync();
 const apiBaseUrl = resolveBaseUrl({
   configuredUrl: process.env.EXPO_PUBLIC_API_URL,
   isDevelopment: __DEV__,
-  metroAddress: Constants.expoConfig?.hostUri,
+  // expo-constants knows Metro's host only in Expo Go and expo-dev-client, not in a plain development build.
+  bundleUrl: import.meta.url,
 });
 
 const services: Services = {

@@ -1,6 +1,6 @@
 import { resolveBaseUrl } from './baseUrl';
 
-const metroAddress = 'laptop.local:8081';
+const bundleUrl = 'https://laptop.local:8081/index.bundle?platform=ios';
 
 test.each([
   ['https://api.example.com', 'https://api.example.com'],
@@ -9,11 +9,11 @@ test.each([
   ['', null],
   [undefined, null],
 ])('a release build resolves %p to %p', (configuredUrl, expectedUrl) => {
-  expect(resolveBaseUrl({ configuredUrl, isDevelopment: false, metroAddress })).toBe(expectedUrl);
+  expect(resolveBaseUrl({ configuredUrl, isDevelopment: false, bundleUrl })).toBe(expectedUrl);
 });
 
 test('a development build uses port 8000 on the host of Metro', () => {
-  const baseUrl = resolveBaseUrl({ configuredUrl: undefined, isDevelopment: true, metroAddress });
+  const baseUrl = resolveBaseUrl({ configuredUrl: undefined, isDevelopment: true, bundleUrl });
 
   expect(new URL(baseUrl!)).toMatchObject({ protocol: 'http:', host: 'laptop.local:8000' });
 });
@@ -21,5 +21,11 @@ test('a development build uses port 8000 on the host of Metro', () => {
 test('a development build accepts a configured address without TLS', () => {
   const configuredUrl = 'http://localhost:9000';
 
-  expect(resolveBaseUrl({ configuredUrl, isDevelopment: true, metroAddress })).toBe('http://localhost:9000');
+  expect(resolveBaseUrl({ configuredUrl, isDevelopment: true, bundleUrl })).toBe('http://localhost:9000');
+});
+
+test('a development build with an embedded bundle has no default address', () => {
+  expect(
+    resolveBaseUrl({ configuredUrl: undefined, isDevelopment: true, bundleUrl: 'file:///main.jsbundle' }),
+  ).toBeNull();
 });
