@@ -1,52 +1,70 @@
+// Reads the journal for exports, oldest first. SQLite formats each value: mapping rows to objects is twice as slow.
 import { and, count, is, sql, type SQL } from 'drizzle-orm';
-import { SQLiteTextJson } from 'drizzle-orm/sqlite-core';
+import { SQLiteTextJson, type SelectedFields } from 'drizzle-orm/sqlite-core';
 import { CHUNK_SIZE, type ProgressListener } from '@/domain/chunks';
 import type { Reading } from '@/domain/reading';
 import type { Session } from './database';
 import { readingSelection } from './records';
 import { readings } from './schema';
 
+/** The sort key of a chunk's first reading. */
+type Cursor = Pick<Reading, 'createdAt' | 'id'>;
+
+interface ChunkOptions {
+  onProgress: ProgressListener;
+  /** Defaults to every reading. */
+  condition?: SQL;
+}
+
 const jsonMembers = Object.entries(readingSelection).map(([key, field]) =>
   is(field, SQLiteTextJson) ? sql`${key}, json(${field})` : sql`${key}, ${field}`,
 );
-/** A `Reading` as JSON text. Fetching one value a row is about three times faster than mapping its columns. */
-const readingJson = sql<string>`json_object(${sql.join(jsonMembers, sql.raw(', '))})`;
 
-function parseReading(jsonText: string): Reading {
-  return JSON.parse(jsonText);
-}
+/** Selects a `Reading` as JSON text. */
+const jsonSelection = { jsonText: sql`json_object(${sql.join(jsonMembers, sql.raw(', '))})` };
 
-/** Reads the JSON text of each reading that matches `condition`, oldest first, and maps it a chunk at a time. */
-export async function mapJsonChunks<Result>(
+/** Returns the result of `mapChunk` for each chunk of rows. A row holds the values of `selection`, in order. */
+export async function mapRowChunks<Result>(
   session: Session,
-  onProgress: ProgressListener,
-  mapChunk: (jsonTexts: string[]) => Result,
-  condition?: SQL,
+  selection: SelectedFields,
+  { condition, onProgress }: ChunkOptions,
+  mapChunk: (rows: unknown[][]) => Result,
 ): Promise<Result[]> {
+  const { createdAt, id } = readings;
   const [{ totalCount }] = await session.select({ totalCount: count() }).from(readings).where(condition);
+  const isFromCursor = sql`(${createdAt}, ${id}) >= (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`;
+  const isRemaining = and(condition, isFromCursor);
+  const chunkQuery = session
+    .select(selection)
+    .from(readings)
+    .where(isRemaining)
+    .orderBy(createdAt, id)
+    .limit(CHUNK_SIZE)
+    .prepare();
+  const nextCursorQuery = session
+    .select({ createdAt, id })
+    .from(readings)
+    .where(isRemaining)
+    .orderBy(createdAt, id)
+    .limit(1)
+    .offset(CHUNK_SIZE)
+    .prepare();
+
   const results: Result[] = [];
-  let isAfterCursor: SQL | undefined;
-  for (let startIndex = 0; startIndex < totalCount; startIndex += CHUNK_SIZE) {
-    const rows = await session
-      .select({ jsonText: readingJson })
-      .from(readings)
-      .where(and(condition, isAfterCursor))
-      .orderBy(readings.createdAt, readings.id)
-      .limit(CHUNK_SIZE);
-    const { createdAt, id } = parseReading(rows[rows.length - 1].jsonText);
-    isAfterCursor = sql`(${readings.createdAt}, ${readings.id}) > (${createdAt}, ${id})`;
-    results.push(mapChunk(rows.map((row) => row.jsonText)));
-    onProgress((startIndex + rows.length) / totalCount);
+  let cursor: Cursor | undefined = totalCount > 0 ? { createdAt: '', id: '' } : undefined;
+  while (cursor) {
+    results.push(mapChunk(await chunkQuery.values(cursor)));
+    onProgress(Math.min(1, (results.length * CHUNK_SIZE) / totalCount));
+    cursor = await nextCursorQuery.get(cursor);
   }
   return results;
 }
 
-/** Like `mapJsonChunks`, with each reading parsed. */
-export function mapReadingChunks<Result>(
-  session: Session,
-  onProgress: ProgressListener,
-  mapChunk: (chunk: Reading[]) => Result,
-  condition?: SQL,
-): Promise<Result[]> {
-  return mapJsonChunks(session, onProgress, (jsonTexts) => mapChunk(jsonTexts.map(parseReading)), condition);
+export async function listReadingsAsJson(session: Session, options: ChunkOptions): Promise<string[]> {
+  const chunks = await mapRowChunks(session, jsonSelection, options, (rows) => rows.map((row) => String(row[0])));
+  return chunks.flat();
+}
+
+export async function listReadings(session: Session, options: ChunkOptions): Promise<Reading[]> {
+  return (await listReadingsAsJson(session, options)).map((jsonText) => JSON.parse(jsonText));
 }

@@ -11,7 +11,7 @@ test('counts each reading on the calendar day where it was made', async () => {
   ]);
 
   expect(await database.runQuery(countReadingsByDay)).toEqual([
-    { day: '2027-01-09', readingCount: 2 },
     { day: '2027-01-08', readingCount: 1 },
+    { day: '2027-01-09', readingCount: 2 },
   ]);
 });

@@ -25,13 +25,16 @@ export function countReadingsInRange(dayCounts: DayCount[], { firstDay, lastDay 
     .reduce((total, { readingCount }) => total + readingCount, 0);
 }
 
-/** Divides `dayCounts`, newest first, into the fewest ranges that each fit one PDF. A day is never divided. */
+/**
+ * Divides `dayCounts` into the fewest ranges of whole days that each fit one PDF.
+ * Both are oldest first, so a full range stays the same as the journal grows.
+ */
 export function splitIntoPdfRanges(dayCounts: DayCount[]): CountedRange[] {
   const ranges: CountedRange[] = [];
   for (const { day, readingCount } of dayCounts) {
     const range = ranges.at(-1);
     if (range && range.readingCount + readingCount <= MAX_PDF_READING_COUNT) {
-      range.firstDay = day;
+      range.lastDay = day;
       range.readingCount += readingCount;
     } else {
       ranges.push({ firstDay: day, lastDay: day, readingCount });
@@ -45,7 +48,7 @@ export function getPdfRangeError({ firstDay, lastDay, readingCount }: CountedRan
   if (firstDay > lastDay) return 'The first day is after the last day.';
   if (readingCount === 0) return 'There are no readings on these days.';
   if (readingCount > MAX_PDF_READING_COUNT && firstDay !== lastDay) {
-    return `One PDF can hold up to ${MAX_PDF_READING_COUNT} readings. Choose fewer days.`;
+    return `That is more than ${MAX_PDF_READING_COUNT} readings. Choose fewer days.`;
   }
   return null;
 }

@@ -4,13 +4,18 @@ import { enterReading, getButton, getTextbox, getVisibleText, openFromSidebar, s
 import { deleteAllData, downloadText, exportBackup, mergeBackup } from './fileActions';
 import { expect, test } from './fixtures';
 
+async function returnToDiary(page: Page) {
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Diary' })).toBeVisible();
+}
+
 async function enterTwoReadings(page: Page, notes = 'Über 乾, "yes"\nOne box a day.') {
   await page.goto('/');
   await enterReading(page, { lines: '797767', question: 'How do I pace the move?', date: '2025-03-01' });
   await getTextbox(page, 'Notes').fill(notes);
-  await getButton(page, 'Back').click();
+  await returnToDiary(page);
   await enterReading(page, { lines: '787878', question: 'What is finished?', date: '2025-03-02' });
-  await getButton(page, 'Back').click();
+  await returnToDiary(page);
 }
 
 /** Opens the document that Export PDF prints, in a page of its own. */
@@ -90,8 +95,8 @@ test('the PDF prints a long note literally, and adds no blank page', async ({ pa
   const documentPage = await openPdfDocument(page);
 
   await expect(documentPage.locator('.prose')).toHaveText(notes);
-  // The title page, two pages for the long reading and one for the short one.
-  expect((await printPdf(documentPage)).match(/\/Type \/Page\b/g)).toHaveLength(4);
+  // The title page, three pages for the long reading and one for the short one.
+  expect((await printPdf(documentPage)).match(/\/Type \/Page\b/g)).toHaveLength(5);
 });
 
 test('the PDF takes every glyph from the app’s own typefaces', async ({ page }) => {

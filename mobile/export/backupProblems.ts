@@ -15,6 +15,7 @@ const FILE_PROBLEMS = {
 };
 
 const YEAR_RANGE = `between ${MIN_YEAR} and ${MAX_YEAR}`;
+const TIMESTAMP_RULE = `${YEAR_RANGE}, written like 2027-01-09T08:12:00Z`;
 const STORED_TEXT_LIMIT = formatCount(MAX_STORED_TEXT_LENGTH, 'character');
 
 /** Each text completes a sentence such as "Reading 3 in the file …". */
@@ -23,7 +24,7 @@ const FIELD_PROBLEMS: Record<keyof Reading, string> = {
   question: `needs a question of 1 to ${MAX_QUESTION_LENGTH} characters`,
   topic: 'has an unknown topic',
   method: 'has an unknown casting method',
-  createdAt: `needs a date ${YEAR_RANGE}, with a time and a time zone`,
+  createdAt: `needs a date ${TIMESTAMP_RULE}`,
   utcOffsetMinutes: 'has an invalid time zone',
   lines: 'needs six lines, each 6, 7, 8 or 9',
   primaryNumber: 'has a primary hexagram that doesn’t match its lines',
@@ -35,7 +36,7 @@ const FIELD_PROBLEMS: Record<keyof Reading, string> = {
   reviewDate: `has a look-back date that isn’t a day ${YEAR_RANGE}`,
   parentReadingId: 'has a damaged link to an earlier reading',
   interpretations: `has an interpretation that is damaged or longer than ${formatCount(MAX_INTERPRETATION_LENGTH, 'character')}`,
-  updatedAt: `needs a last-edited date ${YEAR_RANGE}, with a time and a time zone`,
+  updatedAt: `needs a last-edited date ${TIMESTAMP_RULE}`,
   deletedAt: 'is marked as deleted',
   versions: 'has a damaged edit history',
 };

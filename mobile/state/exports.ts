@@ -1,6 +1,6 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { mapReadingChunks } from '@/db/readingChunks';
+import { listReadings } from '@/db/readingChunks';
 import { countReadingsByDay, isInDayRange } from '@/db/readingDays';
 import { findReading } from '@/db/records';
 import { scaleProgress, type ProgressListener } from '@/domain/chunks';
@@ -63,11 +63,12 @@ export function useCsvExport(): FileExport {
 export function useJournalPdfExport(range?: DayRange): FileExport {
   const { database, files, clock } = useServices();
   return useFileExport(async (onProgress) => {
-    const onReadProgress = scaleProgress(onProgress, 0, PRINTING_PROGRESS);
-    const chunks = await database.runQuery((session) =>
-      mapReadingChunks(session, onReadProgress, (chunk) => chunk, range && isInDayRange(range)),
-    );
-    const html = renderJournalDocument(chunks.flat(), await files.loadPrintStyles());
+    const options = {
+      condition: range && isInDayRange(range),
+      onProgress: scaleProgress(onProgress, 0, PRINTING_PROGRESS),
+    };
+    const readings = await database.runQuery((session) => listReadings(session, options));
+    const html = renderJournalDocument(readings, await files.loadPrintStyles());
     const nameSuffix = range ? `${range.firstDay}-to-${range.lastDay}` : formatIsoDay(clock.getNow());
     return files.printPdf(`sixfold-journal-${nameSuffix}`, html);
   });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '@/test/interactions';
+import { pressControl } from '@/test/pressControl';
 import { buildReading } from '@/test/readings';
 import { renderApp } from '@/test/renderApp';
 
@@ -8,7 +8,7 @@ const readings = [buildReading()];
 test('shares a backup named for today', async () => {
   const { files } = await renderApp('/settings', { readings });
 
-  await pressButton(/Export database/);
+  await pressControl(/Export database/);
 
   expect(files.sharedFiles).toMatchObject([{ name: 'sixfold-backup-2027-01-09.json' }]);
 });
@@ -23,8 +23,8 @@ test('ignores a second press while the share sheet is open', async () => {
   const { files } = await renderApp('/settings', { readings });
   files.shareFile.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5000)));
 
-  await pressButton(/Export database/);
-  await pressButton(/Export database/);
+  await pressControl(/Export database/);
+  await pressControl(/Export database/);
 
   expect(files.shareFile).toHaveBeenCalledTimes(1);
 });
@@ -33,7 +33,7 @@ test('says so when the file cannot be written', async () => {
   const { files } = await renderApp('/settings', { readings });
   files.writeTextFile.mockRejectedValue(new Error('no space left on device'));
 
-  await pressButton(/Export database/);
+  await pressControl(/Export database/);
 
   expect(screen.getByText(/Couldn’t export the backup/)).toBeOnTheScreen();
 });

@@ -19,19 +19,25 @@ function describeBackup(readingCount: number | undefined): string {
 export function ExportBackupRow({ title }: { title: string }): ReactElement {
   const { data: readingCount } = useReadingCountQuery();
   const backupExport = useExportBackup();
+
+  function exportBackup(): void {
+    if (!backupExport.isPending) backupExport.mutate();
+  }
+
   return (
     <View style={backupExport.isError && styles.failedRow}>
       <ListRow
         title={title}
         subtitle={backupExport.isPending ? PROGRESS_LABEL : describeBackup(readingCount)}
-        isDisabled={readingCount === 0 || backupExport.isPending}
-        onPress={backupExport.mutate}
-      />
-      {backupExport.isPending && (
-        <View style={styles.progress}>
-          <ProgressBar label={PROGRESS_LABEL} fraction={backupExport.progress} />
-        </View>
-      )}
+        isDisabled={readingCount === 0}
+        onPress={exportBackup}
+      >
+        {backupExport.isPending && (
+          <View style={styles.progress}>
+            <ProgressBar label={PROGRESS_LABEL} fraction={backupExport.progress} />
+          </View>
+        )}
+      </ListRow>
       {backupExport.isError && (
         <FieldError message="Couldn’t export the backup. Check that your phone has free storage, then try again." />
       )}
@@ -41,6 +47,5 @@ export function ExportBackupRow({ title }: { title: string }): ReactElement {
 
 const styles = StyleSheet.create({
   failedRow: { paddingBottom: spacing.md },
-  // The bar overlays the row's padding, so that the rows below do not move.
-  progress: { position: 'absolute', left: 0, right: 0, bottom: spacing.xs },
+  progress: { width: 72 },
 });

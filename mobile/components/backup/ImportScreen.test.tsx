@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { formatBackup } from '@/test/backups';
 import { createFakeFiles, createPickedFile } from '@/test/fakeFiles';
 import { createFakeDialogs } from '@/test/fakeServices';
-import { pressButton } from '@/test/interactions';
+import { pressControl } from '@/test/pressControl';
 import { buildReading, listStoredReadings } from '@/test/readings';
 import { renderApp } from '@/test/renderApp';
 
@@ -12,13 +12,13 @@ const backupText = formatBackup([buildReading(), buildReading()]);
 async function pickBackup(text: string, options: Parameters<typeof renderApp>[1] = {}) {
   const files = createFakeFiles({ pickedFile: createPickedFile(text) });
   const app = await renderApp('/import', { readings: [storedReading], files, ...options });
-  await pressButton('Choose a file');
+  await pressControl('Choose a file');
   return app;
 }
 
 async function replaceJournal() {
-  await userEvent.press(screen.getByRole('radio', { name: 'Replace' }));
-  await pressButton('Replace my journal');
+  await pressControl('Replace', 'radio');
+  await pressControl('Replace my journal');
 }
 
 test('says what a merge would do', async () => {
@@ -30,7 +30,7 @@ test('says what a merge would do', async () => {
 test('merges the backup into the journal', async () => {
   await pickBackup(backupText);
 
-  await pressButton('Merge into my journal');
+  await pressControl('Merge into my journal');
 
   expect(screen.getByText('Your journal now has 3 readings.')).toBeOnTheScreen();
 });
@@ -65,7 +65,7 @@ test('says so when the import cannot be stored', async () => {
   const { database } = await pickBackup(backupText);
   database.setStorageFull(true);
 
-  await pressButton('Merge into my journal');
+  await pressControl('Merge into my journal');
 
   expect(screen.getByText('Couldn’t import the backup')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('refuses an invalid file and names the cause', async () => {
 test('does not treat a cancelled picker as an error', async () => {
   await renderApp('/import');
 
-  await pressButton('Choose a file');
+  await pressControl('Choose a file');
 
   expect(screen.getByRole('heading', { name: 'Restore from a backup' })).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('says so when the picker cannot copy the file', async () => {
   const { files } = await renderApp('/import');
   files.pickFile.mockRejectedValue(new Error('input stream was null'));
 
-  await pressButton('Choose a file');
+  await pressControl('Choose a file');
 
   expect(screen.getByRole('heading', { name: 'Couldn’t open the file' })).toBeOnTheScreen();
 });

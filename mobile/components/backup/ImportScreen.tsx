@@ -28,7 +28,7 @@ export function ImportScreen(): ReactElement {
       <ImportStatus
         badge="alert"
         title="This file isn't a valid backup"
-        message={`${validationError} ${UNCHANGED_MESSAGE}`}
+        message={`${validationError}\n${UNCHANGED_MESSAGE}`}
       >
         {pickButton}
       </ImportStatus>
@@ -39,7 +39,7 @@ export function ImportScreen(): ReactElement {
       <ImportStatus
         badge="alert"
         title="Couldn’t open the file"
-        message={`If it is in a cloud drive, download it to this phone first. ${UNCHANGED_MESSAGE}`}
+        message={`If it is in a cloud drive, download it to this phone first.\n${UNCHANGED_MESSAGE}`}
       >
         {pickButton}
       </ImportStatus>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeFiles } from '@/test/fakeFiles';
-import { pressButton, selectMenuItem } from '@/test/interactions';
+import { pressControl } from '@/test/pressControl';
 import { buildReading } from '@/test/readings';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
@@ -15,7 +15,8 @@ test.each([
 ])('%s shares %s once', async (label, name) => {
   const { files } = await renderApp('/', { readings });
 
-  await selectMenuItem(label);
+  await pressControl('More');
+  await pressControl(label, 'menuitem');
 
   expect(files.sharedFiles).toEqual([{ name, text: expect.stringContaining('What about the lease?') }]);
 });
@@ -23,7 +24,8 @@ test.each([
 test('a reading’s PDF holds no other reading', async () => {
   const { files } = await renderApp('/reading/move', { readings });
 
-  await selectMenuItem('Share as PDF');
+  await pressControl('More');
+  await pressControl('Share as PDF', 'menuitem');
 
   expect(files.sharedFiles).toEqual([
     { name: 'sixfold-reading-2027-01-09.pdf', text: expect.not.stringContaining('lease') },
@@ -34,7 +36,8 @@ test('a reading’s PDF includes the note that was just typed', async () => {
   const { files, user } = await renderApp('/reading/move', { readings });
   await user.paste(screen.getByLabelText('Notes'), 'One box a day.');
 
-  await selectMenuItem('Share as PDF');
+  await pressControl('More');
+  await pressControl('Share as PDF', 'menuitem');
 
   expect(files.sharedFiles[0].text).toContain('One box a day.');
 });
@@ -44,7 +47,7 @@ test('a failed export can be tried again', async () => {
   files.writeTextFile.mockRejectedValueOnce(new Error('no space left on device'));
   await renderApp('/export/csv', { readings, files });
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Your CSV is ready')).toBeOnTheScreen();
 });
@@ -54,7 +57,8 @@ test('says so when the share sheet fails to open', async () => {
   files.shareFile.mockRejectedValueOnce(new Error('no current view controller'));
   await renderApp('/', { readings, files });
 
-  await selectMenuItem('Export CSV');
+  await pressControl('More');
+  await pressControl('Export CSV', 'menuitem');
 
   expect(screen.getByText('Couldn’t open the share sheet.')).toBeOnTheScreen();
 });
@@ -65,7 +69,8 @@ describe('while a PDF takes five seconds to print', () => {
     const file = { uri: 'file:///journal.pdf', name: 'journal.pdf', format: 'pdf' } as const;
     files.printPdf.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5000, file)));
     await renderApp('/', { readings, files });
-    await selectMenuItem('Export PDF');
+    await pressControl('More');
+    await pressControl('Export PDF', 'menuitem');
     return files;
   }
 
@@ -78,7 +83,7 @@ describe('while a PDF takes five seconds to print', () => {
   test('going back keeps the share sheet from opening', async () => {
     const files = await startSlowExport();
 
-    await pressButton('Back');
+    await pressControl('Back');
     await advanceTime(5000);
 
     expect(files.sharedFiles).toEqual([]);

@@ -33,7 +33,7 @@ export function ExportStatus({ format, fileExport, description }: ExportStatusPr
       <FileStatus
         {...commonProps}
         title={`Preparing your ${formatName}`}
-        message="When it is ready, you can choose where to save or send it."
+        message="Next, choose where to save or send it."
         progress={fileExport.progress}
       />
     );

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, selectMenuItem } from '@/test/interactions';
+import { pressControl } from '@/test/pressControl';
 import { buildReading } from '@/test/readings';
 import { renderApp } from '@/test/renderApp';
 
@@ -9,7 +9,8 @@ async function startPdfExport(readingCount: number) {
     buildReading({ createdAt: new Date(Date.UTC(2027, 0, 9 - index, 12)).toISOString() }),
   );
   const { files } = await renderApp('/', { readings });
-  await selectMenuItem('Export PDF');
+  await pressControl('More');
+  await pressControl('Export PDF', 'menuitem');
   return files;
 }
 
@@ -19,12 +20,12 @@ test('exports 500 readings without asking for dates', async () => {
   expect(files.sharedFiles).toHaveLength(1);
 });
 
-test('offers the newest 500 of 501 readings', async () => {
+test('offers the oldest 500 of 501 readings', async () => {
   const files = await startPdfExport(501);
 
-  await pressButton('Create PDF');
+  await pressControl('Create PDF');
 
-  expect(files.sharedFiles.map(({ name }) => name)).toEqual(['sixfold-journal-2025-08-28-to-2027-01-09.pdf']);
+  expect(files.sharedFiles.map(({ name }) => name)).toEqual(['sixfold-journal-2025-08-27-to-2027-01-08.pdf']);
 });
 
 test('exports the readings from the first day to the last, inclusive', async () => {
@@ -32,7 +33,7 @@ test('exports the readings from the first day to the last, inclusive', async () 
   fireEvent(screen.getByLabelText('First day'), 'change', new Date(2026, 11, 1));
   fireEvent(screen.getByLabelText('Last day'), 'change', new Date(2026, 11, 31));
 
-  await pressButton('Create PDF');
+  await pressControl('Create PDF');
 
   expect(files.sharedFiles[0].text.match(/<h2/g)).toHaveLength(31);
 });
@@ -40,7 +41,7 @@ test('exports the readings from the first day to the last, inclusive', async () 
 test('exports a volume with one press', async () => {
   const files = await startPdfExport(503);
 
-  await pressButton(/Volume 1 · 3 readings/);
+  await pressControl(/Volume 1 · 3 readings/);
 
   expect(files.sharedFiles[0].text.match(/<h2/g)).toHaveLength(3);
 });

@@ -56,10 +56,10 @@ function PdfRangeForm({ dayCounts }: { dayCounts: DayCount[] }): ReactElement {
   return (
     <ScrollScreen
       leadingButton="back"
-      title="Export PDF"
+      largeTitle="Export PDF"
       footer={<Button label="Create PDF" isDisabled={rangeError !== null} onPress={() => exportRange(range)} />}
     >
-      <ThemedText variant="explanation" color="secondaryText">
+      <ThemedText color="secondaryText">
         One PDF holds up to {MAX_PDF_READING_COUNT} readings, and your journal has more. Choose the days to include.
       </ThemedText>
       <Section title="Dates" status={formatCount(readingCount, 'reading')}>
@@ -75,7 +75,7 @@ function PdfRangeForm({ dayCounts }: { dayCounts: DayCount[] }): ReactElement {
             <ListRow
               key={suggestedRange.firstDay}
               title={formatDayRange(suggestedRange)}
-              subtitle={`Volume ${suggestedRanges.length - index} · ${formatCount(suggestedRange.readingCount, 'reading')}`}
+              subtitle={`Volume ${index + 1} · ${formatCount(suggestedRange.readingCount, 'reading')}`}
               onPress={() => exportRange(suggestedRange)}
             />
           ))}
@@ -90,7 +90,7 @@ export function PdfRangeScreen(): ReactElement {
   const dayCounts = dayCountsQuery.data;
   if (dayCounts && dayCounts.length > 0) return <PdfRangeForm dayCounts={dayCounts} />;
   return (
-    <Screen leadingButton="back" title="Export PDF">
+    <Screen leadingButton="back">
       {dayCounts ? (
         <NoResults title="Nothing to export" message="Your journal has no readings." />
       ) : (

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { pressButton } from '@/test/interactions';
+import { pressControl } from '@/test/pressControl';
 import { buildReading } from '@/test/readings';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
@@ -28,10 +28,10 @@ test('accepts the word in any case, with the space that a keyboard adds', async 
 
 test('ends on the empty Diary', async () => {
   await renderApp('/settings', { readings });
-  await pressButton('Delete all data');
+  await pressControl('Delete all data');
   await typeConfirmation();
 
-  await pressButton('Delete everything');
+  await pressControl('Delete everything');
 
   expect(screen.getByText('No readings yet')).toBeOnTheScreen();
 });
@@ -43,8 +43,8 @@ test('clears a question that was typed but not cast', async () => {
   await advanceTime();
   await typeConfirmation();
 
-  await pressButton('Delete everything');
-  await pressButton('New reading');
+  await pressControl('Delete everything');
+  await pressControl('New reading');
 
   expect(screen.getByLabelText('Question')).toHaveDisplayValue('');
 });
@@ -59,7 +59,7 @@ test('leaves tombstones for the other devices when signed in', async () => {
   const { database } = await renderApp('/delete-all', { readings, isSignedIn: true });
   await typeConfirmation();
 
-  await pressButton('Delete on every device');
+  await pressControl('Delete on every device');
 
   expect(await database.executeSql('select id from tombstones')).toEqual([['move']]);
 });
@@ -69,7 +69,7 @@ test('says so when the deletion fails', async () => {
   database.setStorageFull(true);
   await typeConfirmation();
 
-  await pressButton('Delete everything');
+  await pressControl('Delete everything');
 
   expect(screen.getByText('Couldn’t delete your journal. Nothing was removed. Try again.')).toBeOnTheScreen();
 });

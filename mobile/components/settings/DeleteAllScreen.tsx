@@ -34,6 +34,7 @@ export function DeleteAllScreen(): ReactElement {
 
   const footer = (
     <>
+      {deletion.isError && <FieldError message="Couldn’t delete your journal. Nothing was removed. Try again." />}
       {deletion.isPending && <ProgressBar label="Deleting your journal" fraction={deletion.progress} />}
       <Button
         label={isSignedIn ? 'Delete on every device' : 'Delete everything'}
@@ -75,7 +76,6 @@ export function DeleteAllScreen(): ReactElement {
           />
         </Card>
       </Section>
-      {deletion.isError && <FieldError message="Couldn’t delete your journal. Nothing was removed. Try again." />}
     </ScrollScreen>
   );
 }
