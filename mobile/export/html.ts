@@ -5,7 +5,7 @@ export function escapeHtml(text: string): string {
 }
 
 /** Splits `text` at blank lines. A run of them counts as one, so that it cannot fill a page. */
-export function splitParagraphs(text: string): string[] {
+function splitParagraphs(text: string): string[] {
   const trimmedLines = text.split('\n').map((line) => line.trimEnd());
   return trimmedLines
     .join('\n')

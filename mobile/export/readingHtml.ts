@@ -1,8 +1,8 @@
-import isEqual from 'fast-deep-equal';
 import { formatFullDate } from '@/domain/dates';
-import { METHOD_LABELS, TOPIC_LABELS, type Interpretation, type Reading } from '@/domain/reading';
+import { findInterpretation, parseSections, type InterpretationSection } from '@/domain/generatedText';
+import { METHOD_LABELS, TOPIC_LABELS, type Reading } from '@/domain/reading';
 import { renderCast } from './castHtml';
-import { escapeHtml, renderParagraphs, splitParagraphs } from './html';
+import { escapeHtml, renderParagraphs } from './html';
 
 /** A longer question is set as a paragraph, so that the figures stay near the top of the page. */
 const MAX_TITLE_LENGTH = 140;
@@ -22,29 +22,21 @@ function renderProse(title: string, contentHtml: string): string {
   return contentHtml === '' ? '' : `<h3>${title}</h3><div class="prose">${contentHtml}</div>`;
 }
 
-/** In a block of several lines, the first is its heading. */
-function renderInterpretationBlock(block: string): string {
-  const [heading, ...bodyLines] = block.split('\n');
-  if (bodyLines.length === 0) return renderParagraphs(block);
-  return `<h4>${escapeHtml(heading)}</h4>${renderParagraphs(bodyLines.join('\n'))}`;
+function renderSection({ heading, body }: InterpretationSection): string {
+  const headingHtml = heading === null ? '' : `<h4>${escapeHtml(heading)}</h4>`;
+  return headingHtml + renderParagraphs(body);
 }
 
-function renderInterpretation({ kind, text }: Interpretation): string {
-  return kind === 'custom'
-    ? renderProse('Interpretation', splitParagraphs(text).map(renderInterpretationBlock).join(''))
-    : renderProse('Follow-up questions', text.split('\n').map(renderParagraphs).join(''));
-}
-
-/** Returns one reading's section of the PDF. An interpretation made for other lines is omitted, as on screen. */
+/** Returns one reading's section of the PDF. */
 export function renderReading(reading: Reading): string {
-  const interpretations = reading.interpretations
-    .filter(({ lines }) => isEqual(lines, reading.lines))
-    .map(renderInterpretation);
+  const interpretationText = findInterpretation(reading, 'custom')?.text ?? '';
+  const followupsText = findInterpretation(reading, 'followups')?.text ?? '';
   return `<section>
     ${renderHeader(reading)}
     ${renderCast(reading)}
     ${renderProse('Notes', renderParagraphs(reading.notes))}
     ${renderProse('How it unfolded', renderParagraphs(reading.outcome))}
-    ${interpretations.join('')}
+    ${renderProse('Interpretation', parseSections(interpretationText).map(renderSection).join(''))}
+    ${renderProse('Follow-up questions', followupsText.split('\n').map(renderParagraphs).join(''))}
   </section>`;
 }
