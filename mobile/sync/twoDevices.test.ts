@@ -73,6 +73,24 @@ describeEachServer((server) => {
     expect(await phone.listReadings()).toMatchObject([{ notes: 'One box a day.' }]);
   });
 
+  test("restores an interpretation that another device's later push displaced on the server", async () => {
+    const { phone, tablet } = await createDevices();
+    const [{ lines, createdAt }] = await phone.listReadings();
+    await phone.editReading('first', {
+      interpretations: [{ id: 'text', readingId: 'first', kind: 'custom', text: 'Wait.', lines, createdAt }],
+    });
+    setClock(tablet, '10:00');
+    await tablet.editReading('first', { notes: 'One box a day.' });
+    await syncInOrder(phone, tablet);
+    expect(await tablet.listReadings()).toMatchObject([{ interpretations: [] }]);
+
+    await syncInOrder(phone, tablet);
+
+    expect(await tablet.listReadings()).toMatchObject([
+      { notes: 'One box a day.', interpretations: [{ text: 'Wait.' }] },
+    ]);
+  });
+
   test('transfers nothing in the sync after timestamps ending in .000Z and .120Z', async () => {
     const { phone } = await createDevices([
       buildReading({ createdAt: '2027-01-09T07:12:00.000Z', updatedAt: '2027-01-09T07:15:03.120Z' }),

@@ -66,7 +66,7 @@ export async function createSimulation() {
     server.setInterceptor(holdMessages);
   }
 
-  /** Ends all faults, signs every device in to the first account, and lets each sync twice. */
+  /** Ends all faults, signs every device in to the first account, and lets each sync three times. */
   async function convergeDevices() {
     await setImmediate();
     server.setInterceptor(null);
@@ -77,7 +77,8 @@ export async function createSimulation() {
       device.email = TEST_EMAIL;
       if (!device.isSignedIn()) await device.signIn();
     }
-    for (const device of [...devices, ...devices]) await device.syncJournal();
+    // The second pass can push again: it restores interpretations, which have no version entry to protect them.
+    for (const device of [...devices, ...devices, ...devices]) await device.syncJournal();
   }
 
   return {
