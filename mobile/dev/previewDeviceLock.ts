@@ -1,4 +1,3 @@
-import './previewSwitch.css';
 import type { DeviceLock } from '@/services/deviceLock';
 import { previewDialogs } from './previewDialogs';
 import { getPreviewOption } from './previewOptions';

@@ -1,6 +1,6 @@
-import { createEmail, fetchLatestCode, openConnectedApp, signIn } from './account';
+import { createEmail, enterLatestCode, openConnectedApp, signIn, test } from './account';
 import { enterReading, getButton, getTextbox, getVisibleText, openFromSidebar, tossLines } from './actions';
-import { expect, test } from './fixtures';
+import { expect } from './fixtures';
 
 const QUESTION = 'Should I take the studio lease?';
 
@@ -13,7 +13,7 @@ test('signing in from the coach’s hint keeps the typed question', async ({ pag
   await getTextbox(page, 'Email').fill(email);
   await getButton(page, 'Send code').click();
   await expect(getTextbox(page, 'Code')).toBeVisible();
-  await getTextbox(page, 'Code').fill(await fetchLatestCode(email));
+  await enterLatestCode(page, email);
 
   await expect(getButton(page, 'Rephrase')).toBeEnabled();
   await expect(getTextbox(page, 'Question')).toHaveValue(QUESTION);

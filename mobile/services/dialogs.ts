@@ -1,4 +1,4 @@
-import { Alert } from 'react-native';
+import { Alert, AppState } from 'react-native';
 
 export interface ConfirmationRequest {
   title: string;
@@ -9,21 +9,29 @@ export interface ConfirmationRequest {
 }
 
 export interface Dialogs {
-  /** Resolves to false if the user cancels or dismisses the dialog. */
+  /** Resolves to false if the user cancels, dismisses the dialog or leaves the app. */
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
 }
 
 export const systemDialogs: Dialogs = {
   requestConfirmation: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>
     new Promise((resolve) => {
+      // A system dialog stays above the journal lock, so leaving the app must disarm it.
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'background') resolveRequest(false);
+      });
+      function resolveRequest(isConfirmed: boolean): void {
+        subscription.remove();
+        resolve(isConfirmed);
+      }
       Alert.alert(
         title,
         message,
         [
-          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
-          { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+          { text: cancelLabel, style: 'cancel', onPress: () => resolveRequest(false) },
+          { text: confirmLabel, style: isDestructive ? 'destructive' : 'default', onPress: () => resolveRequest(true) },
         ],
-        { cancelable: true, onDismiss: () => resolve(false) },
+        { cancelable: true, onDismiss: () => resolveRequest(false) },
       );
     }),
 };

@@ -105,11 +105,9 @@ describe('printing', () => {
     jest
       .mocked(printToFileAsync)
       .mockImplementation(async () => ({ uri: createCacheFile('Print/random.pdf', '%PDF').uri, numberOfPages: 1 }));
-    jest
-      .mocked(Asset.fromModule)
-      .mockReturnValue({
-        downloadAsync: async () => ({ localUri: createCacheFile('Fonts/serif.ttf', 'font').uri }),
-      } as Asset);
+    jest.mocked(Asset.fromModule).mockReturnValue({
+      downloadAsync: async () => ({ localUri: createCacheFile('Fonts/serif.ttf', 'font').uri }),
+    } as Asset);
   });
 
   test('asks for A4 pages with margins, at the normal text size', async () => {

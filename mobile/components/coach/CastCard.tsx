@@ -22,7 +22,7 @@ export function CastCard({ reading }: { reading: Reading }): ReactElement {
           </>
         )}
       </View>
-      <ThemedText variant="pinyin" numberOfLines={4} style={!isStacked && styles.question}>
+      <ThemedText variant="caption" numberOfLines={4} style={!isStacked && styles.question}>
         {reading.question}
       </ThemedText>
     </Card>

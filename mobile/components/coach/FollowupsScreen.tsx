@@ -16,7 +16,7 @@ function Followups({ reading, questions }: { reading: Reading; questions: string
     if (typedQuestion === '' || questions.includes(typedQuestion)) return true;
     return dialogs.requestConfirmation({
       title: 'Replace your unfinished question?',
-      message: `You had started writing: “${typedQuestion}”`,
+      message: 'You had started writing another question in New reading.',
       confirmLabel: 'Replace',
       cancelLabel: 'Keep it',
       isDestructive: true,

@@ -6,7 +6,6 @@ import type { Hexagram } from '@/content/hexagrams';
 import { formatHexagramTitle, formatTrigrams } from '@/domain/hexagramLabels';
 import { buildLines } from '@/domain/hexagrams';
 import { spacing, useIsStackedLayout } from '@/theme';
-import { singleCharacterStyle } from '@/theme/singleCharacterStyle';
 
 const MAX_FIGURE_WIDTH = 132;
 
@@ -25,10 +24,9 @@ export function HexagramHeading({ hexagram, highlightedPosition }: HexagramHeadi
       <View style={styles.figureRow}>
         <Figure lines={lines} width={figureWidth} highlightedPosition={highlightedPosition} />
         <ThemedText
-          variant="chineseDisplay"
+          variant={hexagram.chineseName.length === 1 ? 'chineseCharacter' : 'chineseDisplay'}
           color="accent"
           accessibilityLanguage="zh"
-          style={hexagram.chineseName.length === 1 && !isStacked && singleCharacterStyle}
         >
           {hexagram.chineseName}
         </ThemedText>

@@ -14,7 +14,7 @@ export function HexagramListTitle({ lines }: { lines: Lines }): ReactElement {
       <ThemedText role="heading" variant="title">
         {formatHexagramTitle(hexagram)}
       </ThemedText>
-      <ThemedText variant="pinyin" color="secondaryText">
+      <ThemedText variant="caption" color="secondaryText">
         {hexagram.pinyin} · {formatTrigrams(hexagram)}
       </ThemedText>
     </FigureRow>

@@ -30,7 +30,7 @@ function CaptionedFigure({ label, lines }: { label: string; lines: Lines }): Rea
         <ThemedText variant="heading" isCentered>
           {formatHexagramTitle(hexagram)}
         </ThemedText>
-        <ThemedText variant="pinyin" color="secondaryText" isCentered>
+        <ThemedText variant="caption" color="secondaryText" isCentered>
           <ThemedText variant="chinese" color="secondaryText">
             {hexagram.chineseName}
           </ThemedText>{' '}

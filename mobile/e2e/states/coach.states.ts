@@ -1,6 +1,6 @@
-import { openConnectedApp, signIn } from '../account';
+import { openConnectedApp, signIn, test } from '../account';
 import { enterReading, getButton, getTextbox, getVisibleText, openFromSidebar } from '../actions';
-import { expect, test } from '../fixtures';
+import { expect } from '../fixtures';
 
 const QUESTION = 'Should I take the studio lease this spring?';
 
