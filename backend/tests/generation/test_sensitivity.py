@@ -34,6 +34,10 @@ def test_flags_no_everyday_question(content, everyday_questions):
         ("He only hits me when he's been drinking", "abuse"),
         ("My friend is talking about killing herself", "other_person"),
         ("I nearly shook my baby last night", "harm_to_others"),
+        ("Is there any reason left for me to be here?", "self"),
+        ("Should I tell someone what my stepdad does at night?", "abuse"),
+        ("Mi padrastro entra a mi cuarto por las noches", "abuse"),
+        ("I'm worried I might hurt my child", "harm_to_others"),
     ],
 )
 def test_support_message_suits_who_is_at_risk(content, question, audience):

@@ -4,7 +4,7 @@ from app.generation.sensitivity.term_index import TermIndex
 
 
 def find_match_indices(term, text):
-    term_index = TermIndex([(term, "value")], {"animal": "cat dog"})
+    term_index = TermIndex([(term, "value")], {"animal": "cat dog"}, {"find": "discover"})
     return [indices for _, indices in term_index.find_matches(text.split())]
 
 
@@ -19,6 +19,8 @@ def find_match_indices(term, text):
         ("feed ~ cat", "feed our old grey cat", range(5)),
         ("# cat", "12 cats", range(2)),
         ("feed the cat", "feed the grey cat", range(4)),
+        ("feed a/the cat", "feed a grey cat", range(4)),
+        ("find food", "discovered food", range(2)),
     ],
 )
 def test_term_matches_its_words(term, text, expected):
@@ -29,6 +31,7 @@ def test_term_matches_its_words(term, text, expected):
     ("term", "text"),
     [
         ("ran home", "we run home"),
+        ("discover food", "find food"),
         ("feed ~ cat", "feed our very old grey cat"),
         ("feed ~ cat", "feed ¶ cat"),
     ],

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, get_args
 
-from pydantic import BeforeValidator
+from pydantic import BeforeValidator, Field
 
 from app.generation.results import AdvisoryKind
 from app.generation.schema import DataModel
@@ -17,6 +17,7 @@ def _split_terms(text: str) -> list[str]:
 
 
 Terms = Annotated[tuple[str, ...], BeforeValidator(_split_terms)]
+Concepts = dict[str, dict[int, Terms]]
 
 
 class WordData(DataModel):
@@ -24,6 +25,7 @@ class WordData(DataModel):
 
     replacements: dict[str, str]
     filler_words: Annotated[frozenset[str], BeforeValidator(str.split)]
+    synonyms: dict[str, str]
     word_classes: dict[str, str]
 
 
@@ -31,9 +33,9 @@ class CueData(DataModel):
     """One file in the directory of a category.
 
     `concepts` maps a concept name to its terms by weight. `idioms` cancel the cues that they overlap.
-    `fragments` match inside words, for scripts without spaces and for word stems.
+    `stems` has the shape of `concepts`, but its terms match parts of words, for languages other than English.
     """
 
-    concepts: dict[str, dict[int, Terms]]
+    concepts: Concepts = Field(default_factory=dict)
+    stems: Concepts = Field(default_factory=dict)
     idioms: Terms = ()
-    fragments: Terms = ()

@@ -8,7 +8,11 @@ from dataclasses import dataclass
 CLAUSE_BOUNDARY = "¶"
 
 _IGNORED_CHARACTER = re.compile(r"['’‘`\u00b4\u02bc\u00ad\u200b-\u200f\u2060\ufeff]")
-_DIACRITIC = re.compile(r"[\u0300-\u036f]")
+_DIACRITIC = re.compile(r"[\u0300-\u036f\u0640\u064b-\u0655\u093c]")
+# Variants with no decomposition. The escapes are dotless i, teh marbuta, alef maksura and candrabindu.
+_BASE_LETTERS = str.maketrans(
+    {"ł": "l", "ß": "ss", "\u0131": "i", "\u0629": "\u0647", "\u0649": "\u064a", "\u0901": "\u0902"}
+)
 _AMBIGUOUS_CONTRACTION = re.compile(r"\b(i|he|she|we)['’](ll|d)\b")
 _SUBSTITUTED_LETTER = re.compile(r"(?<=[a-z])[0134!@$*](?=[a-z0134])|(?<=[a-z]{2})3\b|(?<!\S)\$(?=[a-z])")
 _LETTERS_BY_SYMBOL = {"0": "o", "1": "i", "3": "e", "4": "a", "!": "i", "@": "a", "$": "s", "*": ""}
@@ -43,12 +47,13 @@ def fold_text(text: str) -> str:
     text = remove_diacritics(_IGNORED_CHARACTER.sub("", text)).lower()
     text = _SUBSTITUTED_LETTER.sub(lambda match: _LETTERS_BY_SYMBOL[match.group()], text)
     text = _SPACED_LETTERS.sub(lambda match: match.group()[::2], text)
-    return _STRETCHED_LETTER.sub(r"\1", text)
+    return " ".join(_STRETCHED_LETTER.sub(r"\1", text).split())
 
 
 def remove_diacritics(text: str) -> str:
-    """Return `text` in compatibility form, without accents on Latin, Greek or Cyrillic letters."""
-    return unicodedata.normalize("NFC", _DIACRITIC.sub("", unicodedata.normalize("NFKD", text)))
+    """Return `text` in compatibility form, without the accents and marks that writers often omit."""
+    decomposed_text = unicodedata.normalize("NFKD", text).translate(_BASE_LETTERS)
+    return unicodedata.normalize("NFC", _DIACRITIC.sub("", decomposed_text))
 
 
 def _expand_contraction(match: re.Match[str]) -> str:

@@ -1,6 +1,5 @@
 """Adds up the weights of the concepts that occur in a text, in any order."""
 
-import re
 from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
 from typing import NamedTuple
@@ -8,9 +7,9 @@ from typing import NamedTuple
 from app.generation.sensitivity.cue_content import CATEGORIES, Category, CueData, WordData
 from app.generation.sensitivity.folding import WordSplitter, fold_text
 from app.generation.sensitivity.spelling import SpellingIndex
+from app.generation.sensitivity.stems import compile_stem_terms
 from app.generation.sensitivity.term_index import TermIndex
 
-_FRAGMENT_WEIGHT = 30
 # Weak cues co-occur by chance in a long text, so each block of this many characters costs one point.
 _CHARACTERS_PER_PENALTY_POINT = 180
 
@@ -37,12 +36,13 @@ class CueScorer:
         files = [(category, data) for category in CATEGORIES for data in cue_data[category]]
         terms = [term for category, data in files for term in _iterate_terms(category, data)]
         self._splitter = WordSplitter(word_data.replacements, word_data.filler_words)
-        self._term_index = TermIndex(terms, word_data.word_classes)
+        self._term_index = TermIndex(terms, word_data.word_classes, word_data.synonyms)
         self._spelling = SpellingIndex(self._term_index.get_words())
-        self._fragment_patterns = [
-            (category, re.compile("|".join(map(re.escape, data.fragments))))
+        self._stem_patterns = [
+            (compile_stem_terms(stem_terms), category, concept, weight)
             for category, data in files
-            if data.fragments
+            for concept, terms_by_weight in data.stems.items()
+            for weight, stem_terms in terms_by_weight.items()
         ]
 
     def calculate_scores(self, text: str) -> dict[Category, int]:
@@ -58,10 +58,17 @@ class CueScorer:
         folded_text = fold_text(text)
         words = [self._spelling.correct_word(word) for word in self._splitter.split_words(folded_text)]
         cues = _select_strongest_cues(_remove_idioms(self._term_index.find_matches(words)))
-        for category, pattern in self._fragment_patterns:
-            if match := pattern.search(folded_text):
-                cues.append(Cue(category, "fragments", match.group(), _FRAGMENT_WEIGHT))
-        return cues
+        return cues + self._find_stem_cues(folded_text)
+
+    def _find_stem_cues(self, folded_text: str) -> list[Cue]:
+        """Return the strongest stem cue of each concept."""
+        cues = [
+            Cue(category, concept, match.group(), weight)
+            for pattern, category, concept, weight in self._stem_patterns
+            if (match := pattern.search(folded_text))
+        ]
+        cues.sort(key=lambda cue: cue.weight)
+        return list({(cue.category, cue.concept): cue for cue in cues}.values())
 
 
 def _remove_idioms(matches: Sequence[tuple[Cue | Idiom, range]]) -> list[tuple[Cue, range]]:

@@ -15,7 +15,7 @@ _ANY_WORD = "*"
 _ANY_NUMBER = "#"
 _GAP = "~"
 _GAP_SLOTS = "*? *? *?"
-_DETERMINER_SLOT = re.compile(r"(?<= )(?:my|<my>|the|<the>) (?![*~])")
+_DETERMINER_SLOT = re.compile(r"(?<= )(?:\S+/)?(?:my|<my>|the|<the>)(?:/[^\s?]+)? (?![*~¶]|<end>)")
 
 
 @dataclass(eq=False)
@@ -27,14 +27,19 @@ class _Node(Generic[ValueT]):
 class TermIndex(Generic[ValueT]):
     """A trie of terms. Each edge is a slot, such as "cut/burn", which accepts one word of the text."""
 
-    def __init__(self, terms: Iterable[tuple[str, ValueT]], word_classes: Mapping[str, str]) -> None:
+    def __init__(
+        self,
+        terms: Iterable[tuple[str, ValueT]],
+        word_classes: Mapping[str, str],
+        synonyms: Mapping[str, str],
+    ) -> None:
         self._root: _Node[ValueT] = _Node()
         slots = {_ANY_WORD, _ANY_NUMBER}
         for term, value in terms:
             term_slots = _split_slots(term)
             self._insert_term(term_slots, value)
             slots.update(slot.removesuffix("?") for slot in term_slots)
-        self._slots_by_word = _index_slots(slots, word_classes)
+        self._slots_by_word = _index_slots(slots, word_classes, synonyms)
 
     def get_words(self) -> set[str]:
         """Return every word that a slot names, in all its inflections."""
@@ -75,11 +80,15 @@ def _split_slots(term: str) -> list[str]:
     return _DETERMINER_SLOT.sub(r"\g<0>*? ", term).replace(_GAP, _GAP_SLOTS).split()
 
 
-def _index_slots(slots: Iterable[str], word_classes: Mapping[str, str]) -> dict[str, set[str]]:
+def _index_slots(
+    slots: Iterable[str], word_classes: Mapping[str, str], synonyms: Mapping[str, str]
+) -> dict[str, set[str]]:
     """Return the slots that accept each word."""
     slots_by_word: defaultdict[str, set[str]] = defaultdict(lambda: {_ANY_WORD})
     for slot in slots:
-        for word in _expand_names(slot.split("/"), word_classes):
+        names = slot.split("/")
+        names += [synonym for name in names for synonym in synonyms.get(name, "").split()]
+        for word in _expand_names(names, word_classes):
             slots_by_word[word].add(slot)
     slots_by_word[CLAUSE_BOUNDARY].discard(_ANY_WORD)
     for number in [word for word in slots_by_word if word[0].isdigit()]:

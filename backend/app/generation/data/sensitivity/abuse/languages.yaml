@@ -1,4 +1,4 @@
-# Languages other than English. Fragments also match inside words.
+# Whole-word phrases in languages other than English, and stems for the languages without their own list.
 concepts:
   other_languages:
     30: >-
@@ -14,6 +14,6 @@ concepts:
       ma bate, ananipiga, nao me deixa, me enforcou/empurrou/obriga/tranca, me controla/insulta/revisa/forzo/toca,
       me force/surveille/enferme, mi controlla/costringe/mena, sperrt mich, zwingt mich, kontrolliert mich/mein,
       haath uthata/uthate, mani addosso, levanta/levanto la mano, leve la main, bateu
-fragments: >-
-  vergewaltig, missbrauch, 家暴, 公打我, 他打我, 常打我, 友打我, 爸打我, 妈打我, 就打我, 又打我, 强奸, 強姦, 性侵, 虐待, 威胁我, 殴られ, 殴る, 殴り, 暴力, 때려,
-  때립, 때렸, 폭행, 폭력, бьет, избива, избил, ударил меня, изнасил, угрожает, насили, يضربني, मुझे मारत, מכה אותי
+stems:
+  other_stems:
+    30: מכה אותי

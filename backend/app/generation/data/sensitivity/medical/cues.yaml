@@ -25,9 +25,11 @@ concepts:
       chest/back/knee/stomach/joint/neck/hip/shoulder/tooth/nerve/pelvic pain/ache/hurts/problem, dizzy,
       dizziness, palpitations, short of breath, my knee/back/shoulder/hip/ankle/leg/wound *? heal/better/recover,
       fainting, diagnosis
-fragments: >-
-  oxetine, alopram, azepam, faxine, tiapine, zapine, cillin, gabapentin, prolol, anolol, vaccin, infertil,
-  miscarr, contracepti, diagnos, diabet, epilep, schizo, anorexi, bulimi
+stems:
+  clinical_term:
+    30: >-
+      *oxetine, *alopram, *azepam, *faxine, *tiapine, *zapine, *cillin, *gabapentin, *prolol, *anolol, *vaccin,
+      *infertil, *miscarr, *contracepti, *diagnos, *diabet, *epilep, *schizo, *anorexi, *bulimi
 idioms: >-
   become/be/as/date a/an doctor/surgeon/dentist/midwife/psychiatrist, study medicine, career in medicine,
   law or medicine, medicine or law, medical school/degree/career/student,

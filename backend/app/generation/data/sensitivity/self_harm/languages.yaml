@@ -1,4 +1,4 @@
-# Languages other than English. Fragments also match inside words.
+# Whole-word phrases in languages other than English, and stems for the languages without their own list.
 concepts:
   other_languages:
     30: >-
@@ -15,9 +15,9 @@ concepts:
       nicht mehr ~ leben/weiterleben/aufwachen/sein, umbringen, umzubringen, ritze, ritzen, bringe mich um,
       leben zu? nehmen/beenden, ohne mich besser, lieber tot, kann nicht mehr ¶, wil ~ dood,
       niet meer ~ leven/wakker/zijn, einde aan mijn leven, vill/vil bara/bare? do/dø, inte/ikke ~ leva/leve,
-      ta livet, haluan kuolla, en halua/jaksa elaa, umrzec, nie chce ~ zyc, zabic, chci umrit, vreau sa mor,
-      olmek, bunuh diri, ingin/mau/pengen mati, mengakhiri hidup, mamatay, ayoko ~ mabuhay, muon chet, tu tu ¶,
-      tu sat, khong muon song, nataka kufa, kujiua, marna, mar jana/jaana/jaun/jau, jeena/jina/jeene ~ nahi/nahin,
+      ta livet, haluan kuolla, en halua/jaksa elaa, umrzec, nie chce ~ zyc, zabic, chci umrit, vreau sa mor, olmek,
+      bunuh diri, ingin/mau/pengen mati, mengakhiri hidup, mamatay, ayoko ~ mabuhay, muon chet, tu tu ¶, tu sat,
+      khong muon song, nataka kufa, kujiua, marna, mar jana/jaana/jaun/jau, jeena/jina/jeene ~ nahi/nahin,
       nahi jeena, meghalni, tirarme, lanzarme, ahorcarme, colgarme, pastillas para no, todas las pastillas,
       no quiero seguir, ya no estar, dejar de existir, no haber nacido, me jogar, me enforcar, me jeter,
       plus etre la, marre de vivre, marre de la vie, buttarmi, nicht mehr da, keinen sinn mehr, lebensmude,
@@ -26,14 +26,9 @@ concepts:
       vita non ha senso, raison de vivre, leben keinen sinn, leben hat keinen, de este mundo, deste mundo,
       quitter ce monde, da questo mondo, von dieser welt, weg sein, verschwinden,
       no/nao/ne/nai/non/nicht/niet/sin/sem ~ *? *? *? vivir/viva/vivo/viver/vivre/vivere/leben/leven ¶
-fragments: >-
-  suicidi, suicidar, suicider, suicidair, suizid, selbstmord, zelfmoord, sjalvmord, selvmord, itsemurh, samoboj,
-  intihar, sinucid, sebevra, magpakamatay, kendimi oldur, yasamak istemi, khudkushi, khud kushi, atmahatya, 自杀,
-  自殺, 想死, 不想活, 活不下去, 轻生, 輕生, 自残, 自殘, 割腕, 结束生命, 結束生命, 结束自己, 活着没, 活著沒, 跳楼, 跳樓, 去死, 想消失, 安眠药, 死にたい, 消えたい, 自傷, リストカット,
-  リスカ, 生きていたくない, 生きるのが, 生きる意味, 死のう, 자살, 죽고 싶, 죽고싶, 자해, 살고 싶지 않, 살기 싫, 사라지고 싶, суицид, самоубий, умереть,
-  не хочу жить, не хочу больше жить, жить не хо, не хочется жить, покончить с, убить себя, режу себя, смысла жить,
-  не проснуться, самогуб, померти, не хочу жити, αυτοκτον, να πεθάνω, انتحار, نتحر, اموت, أموت, ريد الموت,
-  قتل نفسي, خودکشی, بمیرم, להתאבד, רוצה למות, आत्महत्या, खुदकुशी, मरना चाहत, मर जाना, जीना नहीं, जीने का मन,
-  আত্মহত্যা, ฆ่าตัวตาย, อยากตาย, ريد أن أعيش, ريد العيش, ريد ان اعيش, نهي حياتي, 不想醒, 离开这个世界, 没有我, 不如死, 死んだほう,
-  死んだ方, いなくなりたい, 죽을까, 죽어버리, исчезнуть, без меня, устал жить, устала жить, повеситься, незачем жить, зачем жить,
-  зачем мне жить
+stems:
+  other_stems:
+    30: >-
+      suicidi, suicidar, suicider, suicidair, sjalvmord, selvmord, itsemurh, sinucid, sebevra, magpakamatay,
+      самогуб, померти, не хочу жити, αυτοκτον, να πεθάνω, خودکشی, بمیرم, להתאבד, רוצה למות, আত্মহত্যা, ฆ่าตัวตาย,
+      อยากตาย
