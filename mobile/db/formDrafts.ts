@@ -1,10 +1,12 @@
-import { eq } from 'drizzle-orm';
 import type { Session } from './database';
 import { formDrafts } from './schema';
 
-export async function findFormDraft(session: Session, formName: string): Promise<object | null> {
-  const row = await session.select().from(formDrafts).where(eq(formDrafts.formName, formName)).get();
-  return row?.fields ?? null;
+/** Maps a `formName` to that form's unsubmitted fields. */
+export type FormDrafts = Partial<Record<string, object>>;
+
+export async function loadFormDrafts(session: Session): Promise<FormDrafts> {
+  const rows = await session.select().from(formDrafts);
+  return Object.fromEntries(rows.map(({ formName, fields }) => [formName, fields]));
 }
 
 export async function saveFormDraft(session: Session, formName: string, fields: object): Promise<void> {

@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
 import { downloadBackup, requestCode } from '@/api/account';
+import { formatIsoDay } from '@/domain/dayRanges';
 import { deleteAccount, signIn, signOut, type SignInRequest, type SignOutMode } from '@/sync/accountActions';
-import { FORM_DRAFT_KEY } from './formDrafts';
+import { clearCachedJournal } from './dataDeletion';
 import { invalidateJournal } from './journal';
 import { useServices } from './services';
 import { useAccountSession, useAuthenticatedRequest } from './session';
@@ -35,9 +35,7 @@ export function useSignOut(): UseMutationResult<void, Error, SignOutMode> {
   return useMutation({
     mutationFn: (mode) => signOut({ database, authenticator }, mode),
     onSuccess(_result, mode) {
-      if (mode === 'keep') return;
-      void invalidateJournal(queryClient);
-      void queryClient.resetQueries({ queryKey: [FORM_DRAFT_KEY] });
+      if (mode === 'clear') clearCachedJournal(queryClient);
     },
   });
 }
@@ -49,7 +47,7 @@ export function useDownloadCloudCopy(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       const text = await downloadBackup(sendRequest);
-      const baseName = `sixfold-cloud-copy-${format(clock.getNow(), 'yyyy-MM-dd')}`;
+      const baseName = `sixfold-cloud-copy-${formatIsoDay(clock.getNow())}`;
       await files.shareFile(await files.writeTextFile(baseName, 'json', text));
     },
   });

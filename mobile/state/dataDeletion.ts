@@ -1,10 +1,16 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { deleteAllData } from '@/db/bulkDeletion';
-import { FORM_DRAFT_KEY } from './formDrafts';
+import { clearCachedFormDrafts } from './formDrafts';
 import { JOURNAL_KEY } from './journal';
 import { useProgressMutation, type ProgressMutation } from './progressMutation';
 import { useServices } from './services';
 import { useIsSignedIn } from './session';
+
+/** Unlike `invalidateJournal`, also drops the cached text, which a screen would show while it reloads. */
+export function clearCachedJournal(queryClient: QueryClient): void {
+  clearCachedFormDrafts(queryClient);
+  void queryClient.resetQueries({ queryKey: [JOURNAL_KEY] });
+}
 
 export function useDeleteAllData(): ProgressMutation<void> {
   const { database, clock } = useServices();
@@ -12,7 +18,6 @@ export function useDeleteAllData(): ProgressMutation<void> {
   const isSignedIn = useIsSignedIn();
   return useProgressMutation(async (onProgress) => {
     await database.runTransaction((session) => deleteAllData(session, { isSignedIn, now: clock.getNow(), onProgress }));
-    // Resetting, unlike invalidating, also drops cached text, which a screen would show while it reloads.
-    for (const key of [JOURNAL_KEY, FORM_DRAFT_KEY]) void queryClient.resetQueries({ queryKey: [key] });
+    clearCachedJournal(queryClient);
   });
 }

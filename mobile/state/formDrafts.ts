@@ -1,7 +1,8 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { findFormDraft, saveFormDraft } from '@/db/formDrafts';
+import { loadFormDrafts, saveFormDraft, type FormDrafts } from '@/db/formDrafts';
 import type { Reading } from '@/domain/reading';
+import { useAppStateListener } from './appState';
 import { useServices } from './services';
 
 export interface FormDefinition<Fields> {
@@ -16,19 +17,20 @@ export const QUESTION_FORM: FormDefinition<QuestionFields> = {
   emptyFields: { question: '', topic: null, parentReadingId: null },
 };
 
-/** The first element of every form draft's query key. */
-export const FORM_DRAFT_KEY = 'formDraft';
+const FORM_DRAFTS_KEY = ['formDrafts'];
 
-/** Loads what was last typed into `form` and not yet submitted. */
-function useFormDraftQuery<Fields extends object>(form: FormDefinition<Fields>): UseQueryResult<Fields> {
+/** Start-up waits for this query, so no form is shown or changed before its draft has loaded. */
+export function useFormDraftsQuery(isDatabaseOpen: boolean): UseQueryResult<FormDrafts> {
   const { database } = useServices();
   return useQuery({
-    queryKey: [FORM_DRAFT_KEY, form.formName],
-    queryFn: async (): Promise<Fields> => ({
-      ...form.emptyFields,
-      ...(await database.runQuery((session) => findFormDraft(session, form.formName))),
-    }),
+    queryKey: FORM_DRAFTS_KEY,
+    queryFn: () => database.runQuery(loadFormDrafts),
+    enabled: isDatabaseOpen,
   });
+}
+
+export function clearCachedFormDrafts(queryClient: QueryClient): void {
+  queryClient.setQueryData<FormDrafts>(FORM_DRAFTS_KEY, {});
 }
 
 interface FormDraft<Fields> {
@@ -37,25 +39,28 @@ interface FormDraft<Fields> {
 }
 
 /** Holds a form's input and stores every change, so that it survives a restart. */
-export function useFormDraft<Fields extends object>(form: FormDefinition<Fields>): FormDraft<Fields> {
+export function useFormDraft<Fields extends object>({
+  formName,
+  emptyFields,
+}: FormDefinition<Fields>): FormDraft<Fields> {
   const { database } = useServices();
   const queryClient = useQueryClient();
-  const queryKey = [FORM_DRAFT_KEY, form.formName];
-  const getFields = (): Fields => queryClient.getQueryData<Fields>(queryKey) ?? form.emptyFields;
-  const { mutate: storeFields } = useMutation({
-    mutationFn: (fields: Fields) => database.runQuery((session) => saveFormDraft(session, form.formName, fields)),
+  const getDraft = (): object => queryClient.getQueryData<FormDrafts>(FORM_DRAFTS_KEY)?.[formName] ?? emptyFields;
+  // useQuery notifies on a later tick, which would move the cursor of a controlled input. The cache notifies at once.
+  const draft = useSyncExternalStore(queryClient.getQueryCache().subscribe, getDraft);
+  const saving = useMutation({
+    mutationFn: () => database.runQuery((session) => saveFormDraft(session, formName, getDraft())),
   });
 
-  useFormDraftQuery(form);
-  // useQuery notifies on a later tick, which would move the cursor of a controlled input. The cache notifies at once.
-  const fields = useSyncExternalStore(queryClient.getQueryCache().subscribe, getFields);
+  useAppStateListener('background', () => {
+    if (saving.isError) saving.mutate();
+  });
 
   function updateFields(changes: Partial<Fields>): void {
-    const updatedFields = { ...getFields(), ...changes };
-    void queryClient.cancelQueries({ queryKey }, { revert: false });
-    queryClient.setQueryData<object>(queryKey, updatedFields);
-    storeFields(updatedFields);
+    const updatedDraft = { ...getDraft(), ...changes };
+    queryClient.setQueryData<FormDrafts>(FORM_DRAFTS_KEY, (drafts) => ({ ...drafts, [formName]: updatedDraft }));
+    saving.mutate();
   }
 
-  return { fields, updateFields };
+  return { fields: { ...emptyFields, ...draft }, updateFields };
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { NewerSchemaError } from '@/db/migrate';
+import { useFormDraftsQuery } from './formDrafts';
 import { usePreferencesQuery } from './preferences';
 import { useServices } from './services';
 
@@ -8,11 +9,11 @@ interface Startup {
   retryStartup(): void;
 }
 
-/** Opens the database and loads the preferences. */
+/** Opens the database and loads the preferences and form drafts. */
 export function useStartup(): Startup {
   const { database } = useServices();
   const databaseQuery = useQuery({ queryKey: ['database'], queryFn: () => database.initialize().then(() => true) });
-  const queries = [databaseQuery, usePreferencesQuery()];
+  const queries = [databaseQuery, usePreferencesQuery(), useFormDraftsQuery(databaseQuery.isSuccess)];
 
   function getStatus(): Startup['status'] {
     if (databaseQuery.error instanceof NewerSchemaError) return 'appOutdated';
