@@ -5,15 +5,14 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { preferencesSchema, type Preferences } from '@/domain/preferences';
+import { DEFAULT_PREFERENCES, parsePreferences, type Preferences } from '@/domain/preferences';
 import { useServices, type Services } from './services';
 
 const STORAGE_KEY = 'preferences';
 const PREFERENCES_KEY = ['preferences'];
-const DEFAULT_PREFERENCES = preferencesSchema.parse({});
 
 export async function readPreferences(storage: Services['preferenceStorage']): Promise<Preferences> {
-  return preferencesSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
+  return parsePreferences((await storage.getItem(STORAGE_KEY)) ?? '{}');
 }
 
 export function usePreferencesQuery(): UseQueryResult<Preferences> {
