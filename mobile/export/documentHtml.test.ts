@@ -20,6 +20,15 @@ test('gives the first and last local day on the title page', () => {
   expect(renderJournalDocument(readings, '')).toContain('3 March 2026 – 9 January 2027');
 });
 
+test('orders those days when westward travel dates the later reading earlier', () => {
+  const readings = [
+    buildReading({ createdAt: '2027-01-08T16:00:00.000Z', utcOffsetMinutes: 540 }),
+    buildReading({ createdAt: '2027-01-09T04:00:00.000Z', utcOffsetMinutes: -480 }),
+  ];
+
+  expect(renderJournalDocument(readings, '')).toContain('8 January 2027 – 9 January 2027');
+});
+
 test('has a section for the title page and one for each reading', () => {
   expect(renderJournalDocument([buildReading(), buildReading()], '').match(/<section/g)).toHaveLength(3);
 });

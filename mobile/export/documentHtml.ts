@@ -1,3 +1,4 @@
+import { compareAsc } from 'date-fns/compareAsc';
 import { toLocalDate } from '@/domain/dates';
 import { formatDayRange, formatIsoDay } from '@/domain/dayRanges';
 import { BRAND_LINES } from '@/domain/figureGeometry';
@@ -9,7 +10,8 @@ import { documentStyles } from '@/theme/documentStyles';
 import { renderReading } from './readingHtml';
 
 function renderTitlePage(readings: Reading[]): string {
-  const days = readings.map((reading) => formatIsoDay(toLocalDate(reading)));
+  // After westward travel, a later reading can have an earlier local day.
+  const days = readings.map(toLocalDate).sort(compareAsc).map(formatIsoDay);
   const dayRange = { firstDay: days[0], lastDay: days[days.length - 1] };
   return `<section class="title-page">
     ${renderFigureSvg(BRAND_LINES, lightColors)}

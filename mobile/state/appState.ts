@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { endOfDay } from 'date-fns/endOfDay';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { useServices } from './services';
 
@@ -13,10 +14,15 @@ export function useAppStateListener(targetState: AppStateStatus, listener: () =>
   }, [targetState]);
 }
 
-/** Returns the current time, and renders again when the app returns to the foreground so that "Today" stays true. */
+/** Returns the current time. Renders again at midnight and on a return to the foreground, so "Today" stays true. */
 export function useNow(): Date {
   const { clock } = useServices();
-  const [, setActivationCount] = useState(0);
-  useAppStateListener('active', () => setActivationCount((count) => count + 1));
+  const [refreshCount, refreshTime] = useReducer((count: number) => count + 1, 0);
+  useAppStateListener('active', refreshTime);
+  useEffect(() => {
+    const now = clock.getNow();
+    const midnightTimer = setTimeout(refreshTime, endOfDay(now).getTime() + 1 - now.getTime());
+    return () => clearTimeout(midnightTimer);
+  }, [clock, refreshCount]);
   return clock.getNow();
 }
