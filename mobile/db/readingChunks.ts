@@ -1,5 +1,5 @@
 // Reads the journal for exports, oldest first. SQLite formats each value: mapping rows to objects is twice as slow.
-import { and, count, is, sql, type SQL } from 'drizzle-orm';
+import { and, is, sql, type SQL } from 'drizzle-orm';
 import { SQLiteTextJson, type SelectedFields } from 'drizzle-orm/sqlite-core';
 import { CHUNK_SIZE, type ProgressListener } from '@/domain/chunks';
 import type { Reading } from '@/domain/reading';
@@ -31,7 +31,7 @@ export async function mapRowChunks<Result>(
   mapChunk: (rows: unknown[][]) => Result,
 ): Promise<Result[]> {
   const { createdAt, id } = readings;
-  const [{ totalCount }] = await session.select({ totalCount: count() }).from(readings).where(condition);
+  const totalCount = await session.$count(readings, condition);
   const isFromCursor = sql`(${createdAt}, ${id}) >= (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`;
   const isRemaining = and(condition, isFromCursor);
   const chunkQuery = session

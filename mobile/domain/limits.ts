@@ -4,9 +4,16 @@ import { countCodePoints, formatCount } from './text';
 export const MAX_QUESTION_LENGTH = 500;
 export const MIN_REPHRASE_LENGTH = 3;
 export const MAX_EDITOR_TEXT_LENGTH = 100_000;
+/** Above the editor's limit, so that merged notes fit. */
+export const MAX_STORED_TEXT_LENGTH = 1_000_000;
+export const MAX_INTERPRETATION_LENGTH = 20_000;
 
-/** The earliest date that can be chosen. It lies in the year 1900 in UTC from every time zone. */
-export const MIN_READING_DATE = new Date(1900, 0, 2);
+export const MAX_BACKUP_MEBIBYTES = 128;
+
+export const MIN_YEAR = 1900;
+export const MAX_YEAR = 2999;
+/** The earliest date that can be chosen. It lies in `MIN_YEAR` in UTC from every time zone. */
+export const MIN_READING_DATE = new Date(MIN_YEAR, 0, 2);
 
 /** Returns the message for a `question` that exceeds its limit, or null. */
 export function getQuestionLengthError(question: string): string | null {

@@ -2,17 +2,12 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { resolveCast } from './hexagrams';
-import { MAX_QUESTION_LENGTH } from './limits';
+import { MAX_INTERPRETATION_LENGTH, MAX_QUESTION_LENGTH, MAX_STORED_TEXT_LENGTH, MAX_YEAR, MIN_YEAR } from './limits';
 import { LINE_COUNT, LINE_VALUES } from './lines';
 import { METHODS, TOPICS, type Reading, type ReadingRecord, type Tombstone } from './reading';
 import { countCodePoints, isStorableText } from './text';
 import { VERSION_KEYS } from './versions';
 
-/** Above the editor's limit, so that merged notes fit. */
-export const MAX_STORED_TEXT_LENGTH = 1_000_000;
-export const MAX_INTERPRETATION_LENGTH = 20_000;
-export const MIN_YEAR = 1900;
-export const MAX_YEAR = 2999;
 const MAX_UTC_OFFSET_MINUTES = 24 * 60 - 1;
 
 const YEAR_RANGE_MESSAGE = `year must be between ${MIN_YEAR} and ${MAX_YEAR}`;

@@ -57,6 +57,31 @@ test.each([
     'Reading 1 in the file needs a question of 1 to 500 characters.',
   ],
   [
+    'a question that is a number',
+    formatBackup([{ ...reading, question: 42 }]),
+    'Reading 1 in the file needs a question of 1 to 500 characters.',
+  ],
+  [
+    'notes that are a list',
+    formatBackup([{ ...reading, notes: ['One box a day.'] }]),
+    'Reading 1 in the file has notes that are damaged or longer than 1,000,000 characters.',
+  ],
+  [
+    'lines that are a string',
+    formatBackup([{ ...reading, lines: '779878' }]),
+    'Reading 1 in the file needs six lines, each 6, 7, 8 or 9.',
+  ],
+  [
+    'a day that does not exist',
+    formatBackup([{ ...reading, createdAt: '2027-02-30T08:00:00Z' }]),
+    'Reading 1 in the file needs a date between 1900 and 2999, written like 2027-01-09T08:12:00Z.',
+  ],
+  [
+    'an interpretation that is null',
+    formatBackup([{ ...reading, interpretations: [null] }]),
+    'Reading 1 in the file has an interpretation that is damaged or longer than 20,000 characters.',
+  ],
+  [
     'a deleted reading',
     formatBackup([{ ...reading, deletedAt: reading.updatedAt }]),
     'Reading 1 in the file is marked as deleted.',
@@ -64,6 +89,12 @@ test.each([
   ['a duplicate id', formatBackup([reading, reading]), 'Reading 2 in the file has the same id as an earlier one.'],
 ])('rejects %s and names the cause', async (_description, content, explanation) => {
   await expect(parseBackup(createPickedFile(content), ignoreProgress)).rejects.toMatchObject({ explanation });
+});
+
+test('accepts a question of white space, which the server can also store', async () => {
+  const file = createPickedFile(formatBackup([{ ...reading, question: ' ' }]));
+
+  expect(await parseBackup(file, ignoreProgress)).toMatchObject({ readings: [{ question: ' ' }] });
 });
 
 test('rejects a file above 128 MiB without reading it', async () => {

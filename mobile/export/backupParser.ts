@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { processInChunks, type ProgressListener } from '@/domain/chunks';
+import { MAX_BACKUP_MEBIBYTES } from '@/domain/limits';
 import type { Reading } from '@/domain/reading';
 import { readingSchema, timestampSchema } from '@/domain/recordSchema';
 import type { PickedFile } from '@/services/files';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backup';
-import { InvalidBackupError, MAX_BACKUP_MEBIBYTES } from './backupProblems';
+import { InvalidBackupError } from './backupProblems';
 
 export interface Backup {
   exportedAt: string;

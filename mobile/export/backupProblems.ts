@@ -1,9 +1,13 @@
-import { MAX_QUESTION_LENGTH } from '@/domain/limits';
+import {
+  MAX_BACKUP_MEBIBYTES,
+  MAX_INTERPRETATION_LENGTH,
+  MAX_QUESTION_LENGTH,
+  MAX_STORED_TEXT_LENGTH,
+  MAX_YEAR,
+  MIN_YEAR,
+} from '@/domain/limits';
 import type { Reading } from '@/domain/reading';
-import { MAX_INTERPRETATION_LENGTH, MAX_STORED_TEXT_LENGTH, MAX_YEAR, MIN_YEAR } from '@/domain/recordSchema';
 import { formatCount } from '@/domain/text';
-
-export const MAX_BACKUP_MEBIBYTES = 128;
 
 const FILE_PROBLEMS = {
   tooLarge: `It is larger than ${MAX_BACKUP_MEBIBYTES} MB, the limit for a backup.`,

@@ -3,6 +3,7 @@ import { applyEdit } from '@/domain/editing';
 import { mergeReadings } from '@/domain/merge';
 import { isLiveReading, type Reading, type ReadingRecord } from '@/domain/reading';
 import { sanitizeText } from '@/domain/text';
+import { createStore, type ReadonlyStore } from '@/services/store';
 import { createVersionEntry } from './journal';
 import type { Services } from './services';
 
@@ -17,9 +18,7 @@ export interface NotesEditorState {
   lastEditedField: NotesField;
 }
 
-export interface NotesEditor {
-  getState(): NotesEditorState;
-  subscribe(listener: () => void): () => void;
+export interface NotesEditor extends ReadonlyStore<NotesEditorState> {
   setText(field: NotesField, value: string): void;
   /** Stores any unsaved text. Resolves to whether all of it is stored. */
   saveText(): Promise<boolean>;
@@ -37,21 +36,19 @@ export function createNotesEditor(
   initialReading: Reading,
 ): NotesEditor {
   const { editId } = createVersionEntry(randomSource);
-  const listeners = new Set<() => void>();
-  let saveNumber = 0;
-  let reading = initialReading;
-  let state: NotesEditorState = {
-    text: { notes: reading.notes, outcome: reading.outcome },
+  const { getState, setState, subscribe } = createStore<NotesEditorState>({
+    text: { notes: initialReading.notes, outcome: initialReading.outcome },
     status: 'unchanged',
     lastEditedField: 'notes',
-  };
+  });
+  let saveNumber = 0;
+  let reading = initialReading;
   let hasUnsavedText = false;
   let activeSave: Promise<boolean> | null = null;
   let statusTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updateState(changes: Partial<NotesEditorState>): void {
-    state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
+    setState({ ...getState(), ...changes });
   }
 
   /** Text and versions are adopted together: versions without their text would erase it on the next save. */
@@ -64,12 +61,12 @@ export function createNotesEditor(
   async function saveUntilStored(): Promise<boolean> {
     try {
       while (hasUnsavedText) {
-        const { text } = state;
+        const { text } = getState();
         saveNumber += 1;
         const editedReading = applyEdit(reading, text, { editId, saveNumber }, clock.getNow());
         reading = editedReading;
         const storedRecord = await database.runTransaction((session) => saveReading(session, editedReading));
-        hasUnsavedText = state.text !== text;
+        hasUnsavedText = getState().text !== text;
         if (!hasUnsavedText) adoptRecord(storedRecord);
       }
       statusTimer = setTimeout(() => updateState({ status: 'saved' }), SAVED_STATUS_DELAY_MS);
@@ -89,18 +86,16 @@ export function createNotesEditor(
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     setText(field, value) {
+      const { text, status } = getState();
       clearTimeout(statusTimer);
       hasUnsavedText = true;
       updateState({
-        text: { ...state.text, [field]: sanitizeText(value) },
+        text: { ...text, [field]: sanitizeText(value) },
         // An error stays visible until a save succeeds.
-        status: state.status === 'failed' ? 'failed' : 'saving',
+        status: status === 'failed' ? 'failed' : 'saving',
         lastEditedField: field,
       });
       void saveText();
