@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 
 from app.error_responses import register_error_handlers
 from app.limits import MAX_JSON_BODY_BYTES
+from app.middleware import NoStoreMiddleware
 from app.resources import open_resources
 from app.routers import account, auth, events, generation, health, sync
 from app.services.mailer import Mailer, SmtpMailer
@@ -34,6 +35,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for module in (health, auth, sync, events, account, generation):
         app.include_router(module.router)

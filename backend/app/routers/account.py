@@ -42,7 +42,7 @@ async def export_backup(
     """Download the account's readings as a backup file."""
     output_path = output_directory / f"sixfold-backup-{datetime.now(UTC):%Y-%m-%d}.json"
     await backup_service.export_backup(db, claims.user_id, output_path)
-    return FileResponse(output_path, filename=output_path.name, headers={"Cache-Control": "no-store"})
+    return FileResponse(output_path, filename=output_path.name)
 
 
 @router.post(
