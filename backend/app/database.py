@@ -17,11 +17,17 @@ DATABASE_ERRORS: tuple[type[Exception], ...] = (
 )
 
 
-def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, pool_size: int = 1, query_timeout_seconds: float | None = None
+) -> AsyncEngine:
     # asyncpg parses the URL, because SQLAlchemy accepts neither `postgres://` nor `?sslmode=`.
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": query_timeout_seconds,
+        },
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,

@@ -31,7 +31,7 @@ async def open_resources(settings: Settings, mailer: Mailer) -> AsyncIterator[Re
     signer = Signer(settings.signing_secret.get_secret_value())
     generation_content = load_content()
     database_url = settings.database_url.get_secret_value()
-    engine = create_database_engine(database_url, settings.database_pool_size)
+    engine = create_database_engine(database_url, settings.database_pool_size, settings.query_timeout_seconds)
     session_factory = async_sessionmaker(engine, expire_on_commit=False)
     try:
         async with run_change_listener(database_url) as change_listener:

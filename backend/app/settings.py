@@ -1,8 +1,9 @@
 """Configuration, read from environment variables."""
 
 from typing import Literal, Self
+from urllib.parse import urlsplit
 
-from pydantic import Field, NameEmail, PositiveInt, SecretStr, field_validator, model_validator
+from pydantic import Field, NameEmail, PositiveFloat, PositiveInt, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -14,14 +15,20 @@ class Settings(BaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
     database_pool_size: PositiveInt = 10
+    # Without it, retries that wait for one user's lock would occupy every pooled connection.
+    query_timeout_seconds: PositiveFloat = 30
     hourly_codes_per_email: PositiveInt = 5
     hourly_codes_per_client: PositiveInt = 60
 
     @field_validator("database_url")
     @classmethod
-    def validate_database_scheme(cls, database_url: SecretStr) -> SecretStr:
-        if not database_url.get_secret_value().startswith(("postgresql://", "postgres://")):
+    def validate_database_url(cls, database_url: SecretStr) -> SecretStr:
+        url = database_url.get_secret_value()
+        if not url.startswith(("postgresql://", "postgres://")):
             raise ValueError("DATABASE_URL must start with postgresql:// or postgres://")
+        # asyncpg would parse the start of such a password as a port, and quote it in its error.
+        if "@" in url and "@" not in urlsplit(url).netloc:
+            raise ValueError("DATABASE_URL must percent-encode /, ? and # in its password")
         return database_url
 
 

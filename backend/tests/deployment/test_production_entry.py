@@ -50,6 +50,16 @@ def test_database_url_of_another_engine_is_refused(signing_secret):
         Settings(database_url="sqlite:///sixfold.db", signing_secret=signing_secret)
 
 
+@pytest.mark.parametrize("character", "/?#")
+def test_unencoded_database_password_is_refused_without_being_printed(signing_secret, character):
+    database_url = f"postgresql://user:private{character}1@localhost/sixfold"
+
+    with pytest.raises(ValidationError, match="must percent-encode") as error:
+        Settings(database_url=database_url, signing_secret=signing_secret)
+
+    assert "private" not in str(error.value)
+
+
 def test_smtp_username_requires_a_password(smtp_peer):
     with pytest.raises(ValidationError, match="must be set together"):
         SmtpSettings(**smtp_peer.get_settings(), smtp_username="user")
