@@ -6,11 +6,11 @@ from contextlib import contextmanager
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import delete
+from sqlalchemy import ColumnElement, delete, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from app.database import DATABASE_ERRORS, describe_database_error
-from app.models import AccessToken, DailyQuota, RateLimitCounter, SignInCode
+from app.models import AccessToken, Base, DailyQuota, RateLimitCounter, SignInCode
 
 logger = logging.getLogger(__name__)
 
@@ -19,17 +19,12 @@ CLEANUP_INTERVAL_MINUTES = 10
 
 async def delete_expired_rows(session_factory: async_sessionmaker[AsyncSession]) -> None:
     now = datetime.now(UTC)
-    statements = (
-        delete(SignInCode).where(SignInCode.expires_at <= now),
-        delete(AccessToken).where(AccessToken.expires_at <= now),
-        delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now),
-        delete(DailyQuota).where(DailyQuota.day < now.date()),
-    )
     try:
-        # One transaction per table, so that the job never holds locks in two tables.
-        for statement in statements:
-            async with session_factory.begin() as db:
-                await db.execute(statement)
+        async with session_factory.begin() as db:
+            await _delete_unlocked_rows(db, AccessToken, AccessToken.expires_at <= now)
+            await _delete_unlocked_rows(db, DailyQuota, DailyQuota.day < now.date())
+            await _delete_unlocked_rows(db, SignInCode, SignInCode.expires_at <= now)
+            await _delete_unlocked_rows(db, RateLimitCounter, RateLimitCounter.expires_at <= now)
     except DATABASE_ERRORS as error:
         logger.warning("Cleanup failed: %s", describe_database_error(error))
 
@@ -45,3 +40,10 @@ def run_scheduler(session_factory: async_sessionmaker[AsyncSession]) -> Iterator
         yield scheduler
     finally:
         scheduler.shutdown(wait=False)
+
+
+async def _delete_unlocked_rows(db: AsyncSession, model: type[Base], condition: ColumnElement[bool]) -> None:
+    """Delete the rows that match `condition`. Waiting for a locked one could deadlock with a request."""
+    key_columns = model.__table__.primary_key
+    unlocked_keys = select(*key_columns).where(condition).with_for_update(skip_locked=True)
+    await db.execute(delete(model).where(tuple_(*key_columns).in_(unlocked_keys)))

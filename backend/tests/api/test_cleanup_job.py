@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from app.jobs import delete_expired_rows, run_scheduler
@@ -36,6 +38,18 @@ async def test_expired_rows_are_deleted(session_factory, populated_database):
     await delete_expired_rows(session_factory)
 
     assert await count_rows(populated_database) == [0, 0, 0, 0]
+
+
+async def test_row_that_a_request_has_locked_is_skipped(session_factory, populated_database):
+    await populated_database.execute(
+        "UPDATE rate_limit_counters SET expires_at = now() - interval '1 minute'"
+    )
+
+    async with asyncio.timeout(15), populated_database.transaction():
+        await populated_database.execute("SELECT FROM rate_limit_counters LIMIT 1 FOR UPDATE")
+        await delete_expired_rows(session_factory)
+
+    assert await count_rows(populated_database) == [1, 1, 1, 1]
 
 
 async def test_cleanup_is_scheduled_every_ten_minutes(session_factory):
