@@ -2,8 +2,8 @@
 
 import logging
 import traceback
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from random import Random
 from uuid import UUID
 
@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app import generation
 from app.errors import GenerationFailedError
-from app.generation import CoachResult, GenerationContent, InterpretationResult
+from app.generation import CoachResult, GenerationContent, InterpretationResult, Notice
 from app.models import Reading
 from app.schemas.fields import Lines
 from app.schemas.generation import CoachRequest, InterpretRequest
@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 async def coach_question(
     db: AsyncSession, content: GenerationContent, user_id: UUID, request: CoachRequest
 ) -> CoachResult:
-    if crisis_notice := generation.find_crisis_notice(content, request.question):
+    if crisis_notice := _find_crisis_notice(content, request.question):
         return CoachResult(items=[], notice=crisis_notice)
 
     lines = request.lines
@@ -44,7 +44,7 @@ async def coach_question(
 async def interpret_reading(
     db: AsyncSession, content: GenerationContent, user_id: UUID, request: InterpretRequest
 ) -> InterpretationResult:
-    if crisis_notice := generation.find_crisis_notice(content, request.question):
+    if crisis_notice := _find_crisis_notice(content, request.question):
         return InterpretationResult(text=crisis_notice.message, notice=crisis_notice)
 
     async with _charge_quota(db, user_id):
@@ -53,19 +53,29 @@ async def interpret_reading(
         )
 
 
+def _find_crisis_notice(content: GenerationContent, question: str) -> Notice | None:
+    with _redact_exceptions():
+        return generation.find_crisis_notice(content, question)
+
+
 @asynccontextmanager
 async def _charge_quota(db: AsyncSession, user_id: UUID) -> AsyncIterator[None]:
-    """Reserve one request for the enclosed block, and refund it if the block raises."""
+    """Reserve one request for the enclosed block. If the block raises, closing `db` rolls that back."""
     await reserve_request(db, user_id)
+    with _redact_exceptions():
+        yield
+    await db.commit()
+
+
+@contextmanager
+def _redact_exceptions() -> Iterator[None]:
+    """Log an exception without its message, which can quote the question, and raise GenerationFailedError."""
     try:
         yield
     except Exception as error:
-        # The exception's message is not logged: it can quote the question.
         stack_trace = "".join(traceback.format_tb(error.__traceback__))
         logger.error("Generation failed: %s\n%s", type(error).__name__, stack_trace)
-        await db.rollback()
         raise GenerationFailedError from None
-    await db.commit()
 
 
 async def _find_synced_lines(db: AsyncSession, user_id: UUID, reading_id: str) -> Lines | None:

@@ -33,11 +33,6 @@ def followups_spy(monkeypatch):
 
 
 @pytest.fixture
-def failing_interpreter(monkeypatch):
-    monkeypatch.setattr(generation, "interpret_cast", Mock(side_effect=KeyError(QUESTION)))
-
-
-@pytest.fixture
 async def exhausted_client(client, database):
     await client.post("/coach", json=SUGGEST_BODY)
     await database.execute("UPDATE daily_quotas SET request_count = 30")
@@ -133,16 +128,18 @@ async def test_each_user_has_a_separate_quota(other_user_client):
     assert (await other_user_client.post("/coach", json=SUGGEST_BODY)).status_code == 200
 
 
-@pytest.mark.usefixtures("failing_interpreter")
-async def test_failed_generation_is_refunded(client, database):
+async def test_failed_generation_is_refunded(client, database, monkeypatch):
+    monkeypatch.setattr(generation, "interpret_cast", Mock(side_effect=KeyError))
     await client.post("/coach", json=SUGGEST_BODY)
 
     assert get_error(await client.post("/interpret", json=INTERPRET_BODY)) == (500, "generation_failed")
     assert await get_request_count(database) == 1
 
 
-@pytest.mark.usefixtures("failing_interpreter")
-async def test_failed_generation_is_logged_without_the_question(client, caplog):
+@pytest.mark.parametrize("function_name", ["find_crisis_notice", "interpret_cast"])
+async def test_failed_generation_is_logged_without_the_question(client, caplog, monkeypatch, function_name):
+    monkeypatch.setattr(generation, function_name, Mock(side_effect=KeyError(QUESTION)))
+
     await client.post("/interpret", json=INTERPRET_BODY)
 
     assert "KeyError" in caplog.text
