@@ -9,11 +9,13 @@ import pytest
 
 from app.main import create_app
 from app.models import Base
+from app.services.accounts import upsert_user
 from app.services.mailer import SmtpMailer
+from app.services.tokens import issue_token
 from app.settings import Settings, SmtpSettings
 from dev.databases import create_temporary_database
 from dev.server_process import run_server_process
-from tests.support.api import OTHER_EMAIL, sign_in
+from tests.support.api import EMAIL, OTHER_EMAIL
 from tests.support.smtp_peer import SmtpPeer
 
 
@@ -99,11 +101,19 @@ async def anonymous_client(create_client):
     return create_client()
 
 
-@pytest.fixture
-async def client(create_client, smtp_peer):
-    return await sign_in(create_client(), smtp_peer)
+async def authorize_client(client, resources, email):
+    """Give `client` a token without the slower exchange of a code, and return it."""
+    async with resources.session_factory.begin() as db:
+        token = issue_token(db, resources.signer, await upsert_user(db, email))
+    client.headers["Authorization"] = f"Bearer {token}"
+    return client
 
 
 @pytest.fixture
-async def other_user_client(create_client, smtp_peer):
-    return await sign_in(create_client(), smtp_peer, OTHER_EMAIL)
+async def client(create_client, app):
+    return await authorize_client(create_client(), app.state.resources, EMAIL)
+
+
+@pytest.fixture
+async def other_user_client(create_client, app):
+    return await authorize_client(create_client(), app.state.resources, OTHER_EMAIL)
