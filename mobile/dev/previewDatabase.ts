@@ -11,6 +11,7 @@ export function createPreviewDatabase(): Database {
   const database = createDatabase(async (sql, parameters) => {
     const storageFault = getPreviewOption('storage');
     if (storageFault === 'full' && sql === 'COMMIT') throw new Error('database or disk is full');
+    if (storageFault === 'unreadable' && /^select/i.test(sql)) throw new Error('disk I/O error');
     if (storageFault === 'newer' && sql === 'PRAGMA user_version') return [[Number.MAX_SAFE_INTEGER]];
     return executeSql(sql, parameters);
   });

@@ -14,7 +14,12 @@ async function saveScreenshot(page: Page, path: string, { isFullLength }: Captur
   await page.evaluate(() => document.fonts.ready);
   if (isFullLength) {
     const hiddenHeight = await page.evaluate(() =>
-      Math.max(...[...document.querySelectorAll('div')].map((element) => element.scrollHeight - element.clientHeight)),
+      Math.max(
+        0,
+        ...[...document.querySelectorAll('div')]
+          .filter((element) => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'))
+          .map((element) => element.scrollHeight - element.clientHeight),
+      ),
     );
     await page.setViewportSize({
       ...viewport,
@@ -25,12 +30,13 @@ async function saveScreenshot(page: Page, path: string, { isFullLength }: Captur
   await page.setViewportSize(viewport);
 }
 
-async function expectNoAxeViolations(page: Page) {
+async function expectNoAxeViolations(page: Page, stateName: string) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+  const descriptions = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(descriptions, `axe violations in ${stateName}`).toEqual([]);
 }
 
 export const test = baseTest.extend<
@@ -50,7 +56,7 @@ export const test = baseTest.extend<
   async captureState({ page, screenshotVariant }, provideFixture) {
     await provideFixture((name, options = {}) =>
       screenshotVariant === null
-        ? expectNoAxeViolations(page)
+        ? expectNoAxeViolations(page, name)
         : saveScreenshot(page, `../screenshots/${screenshotVariant}/${name}.png`, options),
     );
   },

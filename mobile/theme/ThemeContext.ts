@@ -6,6 +6,8 @@ export type ColorScheme = 'light' | 'dark';
 
 /** The screen width, in points at the default text size, that side-by-side blocks need. */
 const MIN_SIDE_BY_SIDE_WIDTH = 300;
+/** The narrowest common phone, in the same unit. */
+const MIN_REGULAR_WIDTH = 360;
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
@@ -30,4 +32,10 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 export function useIsStackedLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+}
+
+/** Whether a row holds less text than on a common phone, because of a small screen or a larger text size. */
+export function useIsNarrowLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
 }

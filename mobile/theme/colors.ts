@@ -42,4 +42,5 @@ export const bronzeColors = {
   highlight: '#E2C07A',
   shade: '#A97B34',
   engraving: '#54380F',
+  shadow: 'rgba(40, 26, 6, 0.28)',
 };

@@ -34,6 +34,9 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+/** The header's title and buttons share one row, so they grow least. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 /** Display text grows less than body text, as in the system's own styles, so that long words fit a narrow screen. */
 export const maxFontScales: Partial<Record<TextVariant, number>> = {
   largeTitle: 1.2,
@@ -41,7 +44,7 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   section: 1.6,
   heading: 1.7,
   question: 1.7,
-  navigationTitle: 1.3,
+  navigationTitle: MAX_HEADER_FONT_SCALE,
   chineseCharacter: 1,
   chineseDisplay: 1,
   chineseTitle: 1.3,

@@ -9,6 +9,7 @@ function HelplineRow({ region, name, phoneNumber }: Helpline): ReactElement {
     <ListRow
       title={`${region}: ${phoneNumber.replaceAll(' ', '\u00A0')}`}
       subtitle={hasCallFailed ? 'The call didn’t start. You can dial this number from any phone.' : name}
+      icon="phone"
       onPress={() => Linking.openURL(`tel:${phoneNumber.replaceAll(' ', '')}`).catch(() => setHasCallFailed(true))}
     />
   );

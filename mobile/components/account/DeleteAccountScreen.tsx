@@ -1,20 +1,34 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCloseScreenWhen } from '@/components/shell/useCloseScreenWhen';
-import { Button, EmptyState, FieldError, Hint, Icon, ListGroup, Screen, ScrollScreen, Section } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  FactRow,
+  FieldError,
+  Hint,
+  Introduction,
+  ListGroup,
+  Screen,
+  ScrollScreen,
+  Section,
+  StatusIcon,
+  useAnnouncement,
+} from '@/components/ui';
 import { useDeleteAccount, useDownloadCloudCopy } from '@/state/account';
 import { useIsOnline } from '@/state/network';
 import { useServices } from '@/state/services';
 import { useIsSignedIn } from '@/state/session';
-import { FactRow } from './FactRow';
-import { Introduction } from './Introduction';
+
+const DELETED_TITLE = 'Account deleted';
 
 function AccountDeleted(): ReactElement {
+  useAnnouncement(DELETED_TITLE);
   return (
     <Screen leadingButton="back">
       <EmptyState
-        illustration={<Icon name="check" size={40} color="secondaryText" />}
-        title="Account deleted"
+        illustration={<StatusIcon name="check" />}
+        title={DELETED_TITLE}
         message="The server no longer has your readings. Your journal is still on this phone."
       >
         <Button label="Done" onPress={() => router.dismissTo('/account')} />
@@ -78,7 +92,7 @@ export function DeleteAccountScreen(): ReactElement {
       <Section title="When you delete">
         <ListGroup>
           <FactRow icon="cloudOff" title="The server erases everything">
-            Your account and every synced reading are removed, and all your devices are signed out.
+            Your account and synced readings are removed. Every device is signed out.
           </FactRow>
           <FactRow icon="book" title="This phone keeps its journal">
             You can go on using Sixfold without an account.

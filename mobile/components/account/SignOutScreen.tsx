@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useCloseScreenWhen } from '@/components/shell/useCloseScreenWhen';
-import { Button, FieldError, ListGroup, ScrollScreen } from '@/components/ui';
+import { Button, FactRow, FieldError, Introduction, ListGroup, ScrollScreen } from '@/components/ui';
 import { formatCount } from '@/domain/text';
 import { useSignOut } from '@/state/account';
 import { useServices } from '@/state/services';
 import { useIsSignedIn } from '@/state/session';
 import { useFinalSync } from '@/state/sync';
-import { FactRow } from './FactRow';
-import { Introduction } from './Introduction';
 import { UnsyncedChangesNotice } from './UnsyncedChangesNotice';
 
 export function SignOutScreen(): ReactElement {
@@ -78,7 +76,8 @@ export function SignOutScreen(): ReactElement {
             You can go on reading and writing. Your changes sync when you next sign in.
           </FactRow>
           <FactRow icon="close" title="If you clear it">
-            Sixfold syncs one last time, then removes every reading from this phone. Signing in brings them back.
+            Sixfold syncs one last time, then removes every reading from this phone. Signing in brings them back. A
+            question you haven’t cast yet is erased.
           </FactRow>
         </ListGroup>
       )}

@@ -6,13 +6,18 @@ import { useNow } from '@/state/appState';
 import { useSyncSummaryQuery } from '@/state/sync';
 import { RejectedReadings } from './RejectedReadings';
 import { SyncStatusCard } from './SyncStatusCard';
+import { useWrappableEmail } from './useWrappableEmail';
+
+function EmailRow({ email }: { email: string }): ReactElement {
+  return <ListRow title="Signed in as" value={useWrappableEmail(email)} />;
+}
 
 export function SignedInAccount(): ReactElement {
   const query = useSyncSummaryQuery();
   const now = useNow();
   if (!query.data) {
     return (
-      <Screen leadingButton="menu">
+      <Screen leadingButton="menu" largeTitle="Account">
         <QueryFallback query={query} />
       </Screen>
     );
@@ -25,7 +30,7 @@ export function SignedInAccount(): ReactElement {
       <SyncStatusCard summary={query.data} />
       {rejectedReadings.length > 0 && <RejectedReadings readings={rejectedReadings} />}
       <ListGroup>
-        <ListRow title="Signed in as" value={email} />
+        <EmailRow email={email} />
         <ListRow title="Last sync" value={lastSyncLabel} />
       </ListGroup>
       <Section footnote="Synced readings are stored on the Sixfold server so that your other devices can fetch them.">

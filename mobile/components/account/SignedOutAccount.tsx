@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, ListGroup, Notice, ScrollScreen, Section, ThemedText } from '@/components/ui';
-import { FactRow } from './FactRow';
+import { Button, FactRow, ListGroup, Notice, ScrollScreen, Section, ThemedText } from '@/components/ui';
 
 export function SignedOutAccount({ isExpired }: { isExpired: boolean }): ReactElement {
   return (
@@ -26,10 +25,10 @@ export function SignedOutAccount({ isExpired }: { isExpired: boolean }): ReactEl
             Readings and notes sync by themselves, and are waiting on a new phone.
           </FactRow>
           <FactRow icon="note" title="A question coach">
-            Suggestions, rewrites and follow-up questions.
+            Suggestions, rewrites and follow-ups.
           </FactRow>
           <FactRow icon="book" title="Custom interpretations">
-            A plain reading of the cast, tied to what you asked.
+            The cast in plain words, for your question.
           </FactRow>
         </ListGroup>
       </Section>

@@ -1,21 +1,20 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, ProgressBar, useAnnouncement } from '@/components/ui';
+import { Button, ProgressBar, StatusCard, StatusIcon, useAnnouncement } from '@/components/ui';
 import type { SyncSummary } from '@/db/syncStates';
 import { useSyncNow, useSyncStatus } from '@/state/sync';
-import { StatusCard } from './StatusCard';
 import { describeSyncStatus } from './syncDescriptions';
 
 export function SyncStatusCard({ summary }: { summary: SyncSummary }): ReactElement {
   const status = useSyncStatus(summary);
   const manualSync = useSyncNow();
   const isFocused = useIsFocused();
-  const description = describeSyncStatus(status, summary);
+  const { icon, title, message } = describeSyncStatus(status, summary);
   const progress = status.phase === 'syncing' ? status.progress : null;
   // The drawer keeps this screen mounted behind others, where the status must stay silent.
-  useAnnouncement(isFocused && !manualSync.isPending ? description.title : null);
+  useAnnouncement(isFocused && !manualSync.isPending ? title : null);
   return (
-    <StatusCard {...description}>
+    <StatusCard illustration={<StatusIcon name={icon} />} title={title} message={message}>
       {progress?.direction === 'push' && progress.recordCount < progress.totalCount && (
         <ProgressBar label="Changes sent" fraction={progress.recordCount / progress.totalCount} />
       )}

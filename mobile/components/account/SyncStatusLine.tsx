@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, ThemedText, type IconName } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { IconText, type IconName } from '@/components/ui';
 import type { SyncSummary } from '@/db/syncStates';
 import { useNow } from '@/state/appState';
 import { useAuthState } from '@/state/session';
@@ -11,12 +11,9 @@ import { describeSyncStatus, formatElapsedTime } from './syncDescriptions';
 function StatusLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   const color = icon === 'alert' ? 'accent' : 'secondaryText';
   return (
-    <View style={styles.line}>
-      <Icon name={icon} size={16} color={color} />
-      <ThemedText variant="detail" color={color} style={styles.text}>
-        {text}
-      </ThemedText>
-    </View>
+    <IconText icon={icon} variant="detail" color={color} style={styles.line}>
+      {text}
+    </IconText>
   );
 }
 
@@ -42,7 +39,4 @@ export function SyncStatusLine(): ReactElement | null {
   return status === 'expired' ? <StatusLine icon="alert" text="Sign-in expired. Not syncing." /> : <SignedInLine />;
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 'auto', padding: spacing.md },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ line: { marginTop: 'auto', padding: spacing.md } });

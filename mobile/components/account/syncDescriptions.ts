@@ -1,11 +1,17 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { IconName } from '@/components/ui';
 import type { SyncSummary } from '@/db/syncStates';
 import { formatCount } from '@/domain/text';
 import type { SyncStatus } from '@/state/sync';
 import type { SyncProgress } from '@/sync/syncContext';
 import type { SyncFailure } from '@/sync/syncEngine';
-import type { StatusDescription } from './StatusCard';
+
+interface StatusDescription {
+  icon: IconName;
+  title: string;
+  message: string;
+}
 
 const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   unreachable: 'Sixfold can’t reach the server, and will keep trying.',

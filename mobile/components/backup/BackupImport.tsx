@@ -29,7 +29,7 @@ export function BackupImport({ backup }: { backup: PickedBackup }): ReactElement
         title="Backup imported"
         message={`Your journal now has ${formatCount(backupImport.data, 'reading')}.`}
       >
-        <Button label="Open the diary" onPress={() => router.dismissTo('/')} />
+        <Button label="Open the Diary" onPress={() => router.dismissTo('/')} />
       </ImportStatus>
     );
   }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ListGroup, ListRow, Section, ThemedText } from '@/components/ui';
+import { Introduction, ListGroup, ListRow, Section } from '@/components/ui';
 import { formatFullDate, toReadingTime } from '@/domain/dates';
 import { formatCount } from '@/domain/text';
 import type { BackupComparison, PickedBackup } from '@/state/backup';
-import { spacing } from '@/theme';
 
 const COUNT_TITLES: [keyof BackupComparison, string][] = [
   ['backupOnlyCount', 'Only in the backup'],
@@ -13,25 +11,17 @@ const COUNT_TITLES: [keyof BackupComparison, string][] = [
   ['journalOnlyCount', 'Only in your journal'],
 ];
 
-export function BackupSummary({
-  backup,
-  comparison,
-}: {
+interface BackupSummaryProps {
   backup: PickedBackup;
   comparison: BackupComparison;
-}): ReactElement {
+}
+
+export function BackupSummary({ backup, comparison }: BackupSummaryProps): ReactElement {
   return (
     <>
-      <View style={styles.heading}>
-        <ThemedText role="heading" variant="title">
-          A backup of {formatCount(backup.readings.length, 'reading')}
-        </ThemedText>
-        <ThemedText variant="detail" color="secondaryText">
-          {formatFullDate(toReadingTime(new Date(backup.exportedAt)))}
-          {'\n'}
-          {backup.fileName}
-        </ThemedText>
-      </View>
+      <Introduction
+        title={`A backup of ${formatCount(backup.readings.length, 'reading')}`}
+      >{`${formatFullDate(toReadingTime(new Date(backup.exportedAt)))}\n${backup.fileName}`}</Introduction>
       <Section title="Compared with your journal">
         <ListGroup>
           {COUNT_TITLES.map(([countName, title]) => (
@@ -42,5 +32,3 @@ export function BackupSummary({
     </>
   );
 }
-
-const styles = StyleSheet.create({ heading: { gap: spacing.xs, marginTop: spacing.sm } });

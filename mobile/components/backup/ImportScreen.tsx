@@ -28,7 +28,7 @@ export function ImportScreen(): ReactElement {
       <ImportStatus
         badge="alert"
         title="This file isn't a valid backup"
-        message={`${validationError}\n${UNCHANGED_MESSAGE}`}
+        message={`${validationError} ${UNCHANGED_MESSAGE}`}
       >
         {pickButton}
       </ImportStatus>
@@ -39,7 +39,7 @@ export function ImportScreen(): ReactElement {
       <ImportStatus
         badge="alert"
         title="Couldn’t open the file"
-        message={`If it is in a cloud drive, download it to this phone first.\n${UNCHANGED_MESSAGE}`}
+        message={`If it is in a cloud drive, download it to this phone first. ${UNCHANGED_MESSAGE}`}
       >
         {pickButton}
       </ImportStatus>
@@ -48,7 +48,7 @@ export function ImportScreen(): ReactElement {
   return (
     <ImportStatus
       title="Restore from a backup"
-      message="Choose a file made with Export database. You’ll see what it holds before anything changes."
+      message="Choose a file made with Export database. Nothing changes until you confirm."
     >
       {pickButton}
     </ImportStatus>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, ThemedText, Touchable } from '@/components/ui';
+import { FigureRow } from '@/components/figure/FigureRow';
+import { RadioRow, ThemedText } from '@/components/ui';
 import type { CastMethod } from '@/domain/castMethods';
 import { METHOD_LABELS } from '@/domain/reading';
-import { spacing, useIsStackedLayout } from '@/theme';
 import { CastMethodIllustration } from './CastMethodIllustration';
 
 const METHOD_DESCRIPTIONS: Record<CastMethod, string> = {
@@ -14,29 +13,18 @@ const METHOD_DESCRIPTIONS: Record<CastMethod, string> = {
 interface CastMethodOptionProps {
   method: CastMethod;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(): void;
 }
 
-export function CastMethodOption({ method, isSelected, onPress }: CastMethodOptionProps): ReactElement {
-  const isStacked = useIsStackedLayout();
+export function CastMethodOption({ method, isSelected, onSelect }: CastMethodOptionProps): ReactElement {
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.option}>
-      {!isStacked && <CastMethodIllustration method={method} />}
-      <View style={styles.text}>
+    <RadioRow isSelected={isSelected} onSelect={onSelect}>
+      <FigureRow figure={<CastMethodIllustration method={method} />}>
         <ThemedText variant="heading">{METHOD_LABELS[method]}</ThemedText>
         <ThemedText variant="detail" color="secondaryText">
           {METHOD_DESCRIPTIONS[method]}
         </ThemedText>
-      </View>
-      <View style={!isSelected && styles.hidden}>
-        <Icon name="check" color="primary" />
-      </View>
-    </Touchable>
+      </FigureRow>
+    </RadioRow>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
-  text: { flex: 1, gap: spacing.xs },
-  hidden: { opacity: 0 },
-});

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { FieldError, ListGroup, ScrollScreen } from '@/components/ui';
 import { CAST_METHODS } from '@/domain/castMethods';
 import { usePreferences, useUpdatePreferences } from '@/state/preferences';
@@ -11,18 +10,16 @@ export function CastMethodScreen(): ReactElement {
   const update = useUpdatePreferences();
   return (
     <ScrollScreen leadingButton="back" largeTitle="Cast with">
-      <View role="radiogroup" aria-label="Casting method">
-        <ListGroup>
-          {CAST_METHODS.map((method) => (
-            <CastMethodOption
-              key={method}
-              method={method}
-              isSelected={method === castMethod}
-              onPress={() => update.mutate({ castMethod: method })}
-            />
-          ))}
-        </ListGroup>
-      </View>
+      <ListGroup role="radiogroup" aria-label="Casting method">
+        {CAST_METHODS.map((method) => (
+          <CastMethodOption
+            key={method}
+            method={method}
+            isSelected={method === castMethod}
+            onSelect={() => update.mutate({ castMethod: method })}
+          />
+        ))}
+      </ListGroup>
       {update.isError && <FieldError message="Couldn’t save your choice. Check that your phone has free storage." />}
       <LineOdds method={castMethod} />
     </ScrollScreen>

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useServices } from '@/state/services';
-import { durations } from '@/theme';
+import { bronzeColors, durations, radius } from '@/theme';
 import { CoinFace } from './CoinFace';
 
 const COIN_SIZE = 84;
@@ -62,7 +62,7 @@ export function Coin({ index, isHeads, isTossed, scale }: CoinProps): ReactEleme
   }));
 
   return (
-    <Animated.View aria-hidden style={flightStyle}>
+    <Animated.View aria-hidden style={[styles.coin, flightStyle]}>
       <CoinFace isHeads={isHeads} size={COIN_SIZE * scale} />
       <Animated.View style={[StyleSheet.absoluteFill, reverseFaceStyle]}>
         <CoinFace isHeads={!isHeads} size={COIN_SIZE * scale} />
@@ -70,3 +70,7 @@ export function Coin({ index, isHeads, isTossed, scale }: CoinProps): ReactEleme
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  coin: { borderRadius: radius.full, boxShadow: `0 3px 6px ${bronzeColors.shadow}` },
+});

@@ -61,7 +61,9 @@ function LineSlot({ index, value, scale }: LineSlotProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const labelsWidth = (VALUE_LABEL_WIDTH + KIND_LABEL_WIDTH) * fontScale;
   const lineWidth = Math.min(MAX_LINE_WIDTH * scale, width - labelsWidth - 2 * (spacing.lg + spacing.md));
-  const color = value && isChangingLine(value) ? 'accent' : 'secondaryText';
+  const isChanging = value !== undefined && isChangingLine(value);
+  const color = isChanging ? 'accent' : 'secondaryText';
+  const weightStyle = isChanging && styles.changingLabel;
   return (
     <View
       accessible
@@ -72,12 +74,16 @@ function LineSlot({ index, value, scale }: LineSlotProps): ReactElement {
       <ThemedText
         variant="detail"
         color={color}
-        style={[styles.valueLabel, { minWidth: VALUE_LABEL_WIDTH * fontScale }]}
+        style={[styles.valueLabel, weightStyle, { minWidth: VALUE_LABEL_WIDTH * fontScale }]}
       >
         {value}
       </ThemedText>
       {value ? <RevealedLine value={value} width={lineWidth} /> : <LineFigure value={null} width={lineWidth} />}
-      <ThemedText variant="detail" color={color} style={[styles.kindLabel, { minWidth: KIND_LABEL_WIDTH * fontScale }]}>
+      <ThemedText
+        variant="detail"
+        color={color}
+        style={[styles.kindLabel, weightStyle, { minWidth: KIND_LABEL_WIDTH * fontScale }]}
+      >
         {value && getKindLabel(value)}
       </ThemedText>
     </View>
@@ -99,4 +105,5 @@ const styles = StyleSheet.create({
   slot: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   valueLabel: { flex: 1, textAlign: 'right' },
   kindLabel: { flex: 1 },
+  changingLabel: { fontWeight: '600' },
 });

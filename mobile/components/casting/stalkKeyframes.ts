@@ -1,5 +1,5 @@
 import { STALK_COUNT, STALKS_PER_GROUP, type StalkDivision } from '@/domain/yarrow';
-import { stalkDurations } from '@/theme/stalkMotion';
+import { stalkDurations } from '@/theme';
 
 // Lengths are in canvas units. The origin is the middle of the canvas's top edge.
 export const CANVAS_WIDTH = 288;

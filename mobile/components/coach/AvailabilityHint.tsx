@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, ThemedText, Touchable } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { IconText, ThemedText, Touchable } from '@/components/ui';
 import { useGenerationAvailability } from '@/state/generation';
 import { spacing } from '@/theme';
 
@@ -11,30 +11,28 @@ export function AvailabilityHint({ featureName }: { featureName: string }): Reac
   if (availability === 'available') return null;
   if (availability === 'offline') {
     return (
-      <View style={styles.hint}>
-        <Icon name="cloudOff" size={18} color="secondaryText" />
-        <ThemedText variant="detail" color="secondaryText" style={styles.text}>
-          {`You are offline. Go online to ${featureName}.`}
-        </ThemedText>
-      </View>
+      <IconText
+        icon="cloudOff"
+        variant="detail"
+        color="secondaryText"
+        style={styles.hint}
+      >{`You are offline. Go online to ${featureName}.`}</IconText>
     );
   }
   return (
     <Touchable role="link" onPress={() => router.navigate('/sign-in')} style={[styles.hint, styles.link]}>
-      <Icon name="account" size={18} color="secondaryText" />
-      <ThemedText variant="detail" color="secondaryText" style={styles.text}>
+      <IconText icon="account" variant="detail" color="secondaryText">
         <ThemedText variant="detail" style={styles.linkText}>
           Sign in
         </ThemedText>
         {` to ${featureName}.`}
-      </ThemedText>
+      </IconText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.xs },
-  link: { marginVertical: -spacing.sm },
-  text: { flex: 1 },
+  hint: { padding: spacing.xs },
+  link: { justifyContent: 'center', marginVertical: -spacing.sm },
   linkText: { fontWeight: '600', textDecorationLine: 'underline' },
 });

@@ -4,6 +4,7 @@ import { createFakeGenerationServer, CRISIS_NOTICE } from '@/test/fakeGeneration
 import { createErrorResponse } from '@/test/fakeServer';
 import { buildReading, listStoredReadings, parseLines } from '@/test/readings';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { createTestDatabase } from '@/test/sqlJsExecutor';
 
 const FAILURE_MESSAGE = "Couldn't get an interpretation. Try again.";
 
@@ -116,8 +117,9 @@ test('starts a linked reading from a follow-up question', async () => {
 });
 
 test('asks before a follow-up replaces a typed question', async () => {
-  const { database, dialogs } = await renderReading();
+  const database = await createTestDatabase();
   await database.runQuery((session) => saveFormDraft(session, 'question', { question: 'Half a thought' }));
+  const { dialogs } = await renderReading({ database });
   await pressText('Follow-up questions');
 
   await pressText('Follow-up 2?');

@@ -1,12 +1,12 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { CastCard } from '@/components/reading/CastCard';
 import { Button, ScrollScreen } from '@/components/ui';
 import { findInterpretation } from '@/domain/generatedText';
 import type { Interpretation, Reading } from '@/domain/reading';
 import { useGenerationAvailability, useTextGeneration } from '@/state/generation';
 import { AvailabilityHint } from './AvailabilityHint';
 import { CareMessage } from './CareMessage';
-import { CastCard } from './CastCard';
 import { GenerationError } from './GenerationError';
 import { TextPlaceholder } from './TextPlaceholder';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, ListGroup, ThemedText, Touchable, useAnnouncement, type IconName } from '@/components/ui';
 import { formatCount } from '@/domain/text';
-import { spacing } from '@/theme';
+import { spacing, useIsStackedLayout } from '@/theme';
 
 interface QuestionListProps {
   questions: string[];
@@ -11,6 +11,7 @@ interface QuestionListProps {
 }
 
 export function QuestionList({ questions, icon, onSelect }: QuestionListProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   useAnnouncement(`${formatCount(questions.length, 'question')} to choose from`);
   return (
     <ListGroup>
@@ -19,7 +20,7 @@ export function QuestionList({ questions, icon, onSelect }: QuestionListProps): 
           <ThemedText variant="excerpt" style={styles.question}>
             {question}
           </ThemedText>
-          <Icon name={icon} size={18} color="secondaryText" />
+          {!isStacked && <Icon name={icon} size={18} color="secondaryText" />}
         </Touchable>
       ))}
     </ListGroup>

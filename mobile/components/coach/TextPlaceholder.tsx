@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
-/** Holds the place of paragraphs that are on their way. */
+/** A loading skeleton for generated text. */
 export function TextPlaceholder({ paragraphCount }: { paragraphCount: number }): ReactElement {
   const styles = useStyles();
   return (

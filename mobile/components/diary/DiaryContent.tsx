@@ -29,7 +29,7 @@ export function DiaryContent(): ReactElement {
             message={
               hasFilters
                 ? 'Try turning off a filter.'
-                : 'Try fewer words, a hexagram’s name or number, a line like 47.2, or a change like 47>16.'
+                : 'Try fewer words, a hexagram like 47, a line like 47.2, or a change like 47>16.'
             }
           />
         }

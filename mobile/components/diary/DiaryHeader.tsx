@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TopicPicker } from '@/components/question/TopicPicker';
-import { Chip, Icon, LargeTitle, SearchField, ThemedText, Touchable } from '@/components/ui';
+import { Chip, LargeTitle, SearchField, TextButton, ThemedText } from '@/components/ui';
 import { describeSearchQuery } from '@/domain/searchSyntax';
 import { formatCount } from '@/domain/text';
 import { spacing } from '@/theme';
@@ -16,19 +16,20 @@ interface DiaryHeaderProps {
 export function DiaryHeader({ search, onChange }: DiaryHeaderProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const filterCount = countActiveFilters(search);
-  const filterColor = filterCount === 0 ? 'secondaryText' : 'text';
   const searchDescription = describeSearchQuery(search.searchQuery);
 
   return (
     <>
       <View style={styles.titleRow}>
         <LargeTitle>Diary</LargeTitle>
-        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.filterButton}>
-          <Icon name="filter" size={18} color={filterColor} />
-          <ThemedText variant="option" color={filterColor}>
-            {filterCount === 0 ? 'Filter' : `${formatCount(filterCount, 'filter')} on`}
-          </ThemedText>
-        </Touchable>
+        <TextButton
+          label={filterCount === 0 ? 'Filter' : `${formatCount(filterCount, 'filter')} on`}
+          icon="filter"
+          color={filterCount === 0 ? 'secondaryText' : 'text'}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.filterButton}
+        />
       </View>
       <SearchField
         label="Search the diary"
@@ -58,8 +59,8 @@ export function DiaryHeader({ search, onChange }: DiaryHeaderProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  filterButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  filterButton: { paddingHorizontal: spacing.xs },
   description: { paddingHorizontal: spacing.xs },
   filters: { gap: spacing.xs, marginBottom: -spacing.xs },
   outcomeFilter: { alignItems: 'flex-start' },

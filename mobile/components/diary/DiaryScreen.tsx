@@ -5,16 +5,18 @@ import { DiaryContent } from './DiaryContent';
 import { DiaryMenu } from './DiaryMenu';
 import { EmptyDiary } from './EmptyDiary';
 
-function DiaryBody(): ReactElement {
-  const countQuery = useReadingCountQuery();
-  if (countQuery.data === undefined) return <QueryFallback query={countQuery} />;
-  return countQuery.data === 0 ? <EmptyDiary /> : <DiaryContent />;
-}
-
 export function DiaryScreen(): ReactElement {
+  const countQuery = useReadingCountQuery();
+  if (!countQuery.data) {
+    return (
+      <Screen leadingButton="menu" largeTitle="Diary" actions={<DiaryMenu />}>
+        {countQuery.data === 0 ? <EmptyDiary /> : <QueryFallback query={countQuery} />}
+      </Screen>
+    );
+  }
   return (
-    <Screen leadingButton="menu" actions={<DiaryMenu />}>
-      <DiaryBody />
+    <Screen leadingButton="menu" scrolledTitle="Diary" actions={<DiaryMenu />}>
+      <DiaryContent />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openReading } from '@/components/shell/navigation';
-import { ThemedText, Touchable } from '@/components/ui';
+import { TextButton, ThemedText, Touchable } from '@/components/ui';
 import { formatRelativeDate } from '@/domain/dates';
 import type { Reading } from '@/domain/reading';
 import { useNow } from '@/state/appState';
@@ -25,16 +25,13 @@ export function DueReadingRow({ reading, onDismiss }: DueReadingRowProps): React
           {formatRelativeDate(reading, now)} · How did it unfold?
         </ThemedText>
       </Touchable>
-      <Touchable
+      <TextButton
+        label="Dismiss"
         aria-label={`Dismiss: ${reading.question}`}
         accessibilityHint="Clears the date to look back on it"
         onPress={() => onDismiss(reading)}
-        style={[styles.dismissButton, isStacked && styles.stackedDismissButton]}
-      >
-        <ThemedText variant="option" color="secondaryText">
-          Dismiss
-        </ThemedText>
-      </Touchable>
+        style={isStacked && styles.stackedDismissButton}
+      />
     </View>
   );
 }
@@ -43,6 +40,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { gap: spacing.xs, paddingVertical: spacing.md },
   flexible: { flex: 1 },
-  dismissButton: { justifyContent: 'center' },
   stackedDismissButton: { alignSelf: 'flex-end', marginBottom: spacing.sm },
 });

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Button, FieldError, ListGroup, Section } from '@/components/ui';
+import { Button, FieldError, ListGroup, LoadErrorNotice, Section } from '@/components/ui';
 import type { Reading } from '@/domain/reading';
 import { useDueReadingsQuery } from '@/state/diary';
 import { useUpdateReading } from '@/state/readings';
 import { DueReadingRow } from './DueReadingRow';
-import { LoadErrorNotice } from './LoadErrorNotice';
 
 const INITIAL_ROW_LIMIT = 2;
 const ROW_LIMIT_INCREMENT = 10;

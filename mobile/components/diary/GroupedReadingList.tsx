@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Divider, ThemedText } from '@/components/ui';
+import { Divider, ThemedText, useHeaderScrollHandler } from '@/components/ui';
 import type { ReadingSummary } from '@/domain/reading';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
@@ -28,6 +28,7 @@ export function GroupedReadingList<Item extends ReadingSummary>({
 }: GroupedReadingListProps<Item>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const handleScroll = useHeaderScrollHandler();
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const isInGroup = (neighbor?: Item): boolean => neighbor !== undefined && isSameGroup(item, neighbor);
@@ -57,6 +58,7 @@ export function GroupedReadingList<Item extends ReadingSummary>({
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      onScroll={handleScroll}
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       // The default keeps the old first row in view, which would hide a new reading above it.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -69,7 +71,7 @@ export function GroupedReadingList<Item extends ReadingSummary>({
 const useStyles = createThemedStyles((colors) => ({
   inset: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.md },
-  groupTitle: { marginTop: spacing.xl, marginBottom: spacing.sm, marginLeft: spacing.xs },
+  groupTitle: { marginTop: spacing.lg + spacing.xs, marginBottom: spacing.sm, marginLeft: spacing.xs },
   card: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
   cardTop: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   cardBottom: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },

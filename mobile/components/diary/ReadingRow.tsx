@@ -35,7 +35,7 @@ export function ReadingRow({ reading, children }: ReadingRowProps): ReactElement
       <DecorativeFigure lines={reading.lines} width={44} />
       <View style={[styles.text, !isStacked && styles.flexible]}>
         <View style={styles.details}>
-          <ThemedText variant="detail" color="secondaryText" style={styles.date}>
+          <ThemedText variant="detail" color="secondaryText" style={isStacked ? styles.stackedDate : styles.date}>
             {formatRelativeDate(reading, now)}
           </ThemedText>
           {reading.status === 'draft' && <Marker label="Draft" />}
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   date: { flexGrow: 1 },
+  stackedDate: { width: '100%' },
   marker: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ScrollScreen, ThemedText, useAnnouncement } from '@/components/ui';
-import { spacing, useIsStackedLayout } from '@/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollScreen, StatusMessage, useAnnouncement } from '@/components/ui';
+import { useIsStackedLayout } from '@/theme';
 import { FileIllustration } from './FileIllustration';
 import { TaskProgress } from './TaskProgress';
 
@@ -32,25 +32,15 @@ export function FileStatus({
   useAnnouncement(title);
   return (
     <ScrollScreen leadingButton="back" title={screenTitle} footer={children}>
-      {/* With large text, the message needs the illustration's space. */}
-      <View style={[styles.illustration, !isStacked && { marginTop }]}>
-        {!isStacked && <FileIllustration {...illustrationProps} />}
-      </View>
-      <View style={[styles.text, !isStacked && styles.inset]}>
-        <ThemedText role="heading" variant="title" isCentered>
-          {title}
-        </ThemedText>
-        <ThemedText color="secondaryText" isCentered>
-          {message}
-        </ThemedText>
+      <View style={!isStacked && { marginTop }}>
+        <StatusMessage
+          isLarge
+          illustration={<FileIllustration {...illustrationProps} />}
+          title={title}
+          message={message}
+        />
       </View>
       {progress !== undefined && <TaskProgress label={title} fraction={progress} />}
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { alignItems: 'center', marginBottom: spacing.md },
-  text: { gap: spacing.sm, marginBottom: spacing.sm },
-  inset: { marginHorizontal: spacing.md },
-});

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import {
   Button,
   FieldError,
+  Introduction,
   ListGroup,
   ListRow,
   NoResults,
@@ -11,7 +12,6 @@ import {
   Screen,
   ScrollScreen,
   Section,
-  ThemedText,
 } from '@/components/ui';
 import {
   countReadingsInRange,
@@ -56,12 +56,10 @@ function PdfRangeForm({ dayCounts }: { dayCounts: DayCount[] }): ReactElement {
   return (
     <ScrollScreen
       leadingButton="back"
-      largeTitle="Export PDF"
+      title="Export PDF"
       footer={<Button label="Create PDF" isDisabled={rangeError !== null} onPress={() => exportRange(range)} />}
     >
-      <ThemedText color="secondaryText">
-        One PDF holds up to {MAX_PDF_READING_COUNT} readings, and your journal has more. Choose the days to include.
-      </ThemedText>
+      <Introduction title="Which days?">{`One PDF holds up to ${MAX_PDF_READING_COUNT} readings, and your journal has more.`}</Introduction>
       <Section title="Dates" status={formatCount(readingCount, 'reading')}>
         <ListGroup>
           <DayRow label="First day" day={range.firstDay} onChange={(firstDay) => setRange({ ...range, firstDay })} />
@@ -90,7 +88,7 @@ export function PdfRangeScreen(): ReactElement {
   const dayCounts = dayCountsQuery.data;
   if (dayCounts && dayCounts.length > 0) return <PdfRangeForm dayCounts={dayCounts} />;
   return (
-    <Screen leadingButton="back">
+    <Screen leadingButton="back" title="Export PDF">
       {dayCounts ? (
         <NoResults title="Nothing to export" message="Your journal has no readings." />
       ) : (

@@ -27,6 +27,7 @@ export function DecorativeFigure({ lines, width, highlightedPosition }: FigurePr
           key={index}
           value={lines[index] ?? null}
           centerY={getLineCenterY(index)}
+          width={width}
           isMuted={highlightedPosition !== undefined && highlightedPosition !== index + 1}
         />
       ))}

@@ -8,7 +8,7 @@ import { LineShape } from './LineShape';
 export function LineFigure({ value, width }: { value: LineValue | null; width: number }): ReactElement {
   return (
     <Svg width={width} height={(width * LINE_PITCH) / FIGURE_WIDTH} viewBox={`0 0 ${FIGURE_WIDTH} ${LINE_PITCH}`}>
-      <LineShape value={value} centerY={LINE_PITCH / 2} />
+      <LineShape value={value} centerY={LINE_PITCH / 2} width={width} />
     </Svg>
   );
 }

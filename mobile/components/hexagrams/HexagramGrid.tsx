@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { NoResults } from '@/components/ui';
+import { NoResults, useHeaderScrollHandler } from '@/components/ui';
 import type { Hexagram } from '@/content/hexagrams';
 import { spacing } from '@/theme';
 import { HexagramTile } from './HexagramTile';
@@ -21,6 +21,7 @@ interface HexagramGridProps {
 /** Each list item is a whole row, so that its tiles have equal heights. */
 export function HexagramGrid({ hexagrams, hasTrigramCaptions, header }: HexagramGridProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const handleScroll = useHeaderScrollHandler();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(1, Math.floor((width - 2 * ROW_PADDING) / (MIN_TILE_WIDTH * fontScale + TILE_GAP)));
   const rows = Array.from({ length: Math.ceil(hexagrams.length / columnCount) }, (_, rowIndex) =>
@@ -47,6 +48,7 @@ export function HexagramGrid({ hexagrams, hasTrigramCaptions, header }: Hexagram
           message="Try a number from 1 to 64, a name, its pinyin or its character."
         />
       }
+      onScroll={handleScroll}
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
       // The default would scroll to follow a row when the search or the arrangement changes.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -5,7 +5,7 @@ import { LargeTitle, ThemedText } from '@/components/ui';
 import type { Hexagram } from '@/content/hexagrams';
 import { formatHexagramTitle, formatTrigrams } from '@/domain/hexagramLabels';
 import { buildLines } from '@/domain/hexagrams';
-import { spacing, useIsStackedLayout } from '@/theme';
+import { spacing } from '@/theme';
 
 const MAX_FIGURE_WIDTH = 132;
 
@@ -16,7 +16,6 @@ interface HexagramHeadingProps {
 }
 
 export function HexagramHeading({ hexagram, highlightedPosition }: HexagramHeadingProps): ReactElement {
-  const isStacked = useIsStackedLayout();
   const figureWidth = Math.min(MAX_FIGURE_WIDTH, useWindowDimensions().width / 3);
   const lines = buildLines(hexagram, highlightedPosition === undefined ? [] : [highlightedPosition]);
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Figure } from '@/components/figure/Figure';
+import { FigureRow } from '@/components/figure/FigureRow';
 import { ThemedText } from '@/components/ui';
 import { formatHexagramTitle, formatTrigrams } from '@/domain/hexagramLabels';
 import { getHexagramByLines } from '@/domain/hexagrams';
 import type { Lines } from '@/domain/lines';
-import { FigureRow } from './FigureRow';
 
 /** Names the hexagram that a list of readings has in common. */
 export function HexagramListTitle({ lines }: { lines: Lines }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { LoadErrorNotice } from '@/components/diary/LoadErrorNotice';
 import { Passage } from '@/components/text/Passage';
-import { QueryFallback, ScrollScreen } from '@/components/ui';
+import { LoadErrorNotice, QueryFallback, ScrollScreen } from '@/components/ui';
 import type { Hexagram } from '@/content/hexagrams';
+import { formatHexagramTitle } from '@/domain/hexagramLabels';
 import { useHexagramCountsQuery } from '@/state/hexagramCounts';
 import { HexagramHeading } from './HexagramHeading';
 import { HexagramLines } from './HexagramLines';
@@ -36,7 +36,7 @@ function HexagramContent({ hexagram }: { hexagram: Hexagram }): ReactElement {
 
 export function HexagramScreen({ hexagram }: { hexagram: Hexagram }): ReactElement {
   return (
-    <ScrollScreen leadingButton="back">
+    <ScrollScreen leadingButton="back" scrolledTitle={formatHexagramTitle(hexagram)}>
       <HexagramHeading hexagram={hexagram} />
       <HexagramContent hexagram={hexagram} />
     </ScrollScreen>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { FigureRow } from '@/components/figure/FigureRow';
 import { TrigramFigure } from '@/components/figure/TrigramFigure';
 import { ListGroup, Section, ThemedText } from '@/components/ui';
 import type { Hexagram } from '@/content/hexagrams';
 import { TRIGRAMS, type Trigram } from '@/domain/trigrams';
-import { FigureRow } from './FigureRow';
 
 function TrigramRow({ trigram, placement }: { trigram: Trigram; placement: 'above' | 'below' }): ReactElement {
   return (

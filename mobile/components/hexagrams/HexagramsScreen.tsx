@@ -21,7 +21,7 @@ export function HexagramsScreen(): ReactElement {
   const isByTrigrams = ordering === 'trigrams' && !isSearching;
 
   return (
-    <Screen leadingButton="menu">
+    <Screen leadingButton="menu" scrolledTitle="Hexagrams">
       <HexagramGrid
         hexagrams={isByTrigrams ? listHexagramsByTrigrams(filter) : searchHexagrams(searchQuery)}
         hasTrigramCaptions={isByTrigrams}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DecorativeFigure } from '@/components/figure/Figure';
+import { FigureRow } from '@/components/figure/FigureRow';
 import { openHexagram } from '@/components/shell/navigation';
 import { Icon, ListGroup, Section, ThemedText, Touchable } from '@/components/ui';
 import type { Hexagram } from '@/content/hexagrams';
@@ -8,7 +9,6 @@ import { formatHexagramTitle } from '@/domain/hexagramLabels';
 import { getRelatedHexagrams, type HexagramRelation } from '@/domain/hexagramRelations';
 import { buildLines } from '@/domain/hexagrams';
 import { useIsStackedLayout } from '@/theme';
-import { FigureRow } from './FigureRow';
 
 const RELATIONS: { relation: HexagramRelation; description: string }[] = [
   { relation: 'nuclear', description: 'Nuclear · from the four inner lines' },

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Section, SegmentedControl, ThemedText, type SegmentOption } from '@/components/ui';
+import { Card, Section, SegmentedControl, ThemedText, useAnnouncement, type SegmentOption } from '@/components/ui';
 import { formatCastSummary } from '@/domain/hexagramLabels';
 import { areLinesComplete, type PartialLines } from '@/domain/lines';
 import { spacing } from '@/theme';
@@ -29,6 +29,8 @@ interface CastInputProps {
 export function CastInput({ lines, onChange, resetKey }: CastInputProps): ReactElement {
   const [inputMode, setInputMode] = useState<InputMode>('lines');
   const { Picker, hint } = INPUT_MODES[inputMode];
+  const summary = areLinesComplete(lines) ? formatCastSummary(lines) : null;
+  useAnnouncement(summary);
   return (
     <Section>
       <SegmentedControl
@@ -40,9 +42,9 @@ export function CastInput({ lines, onChange, resetKey }: CastInputProps): ReactE
       <Card>
         <Picker key={resetKey} lines={lines} onChange={onChange} />
         <View style={styles.summary}>
-          {areLinesComplete(lines) ? (
+          {summary !== null ? (
             <ThemedText variant="heading" isCentered>
-              {formatCastSummary(lines)}
+              {summary}
             </ThemedText>
           ) : (
             <ThemedText variant="explanation" color="secondaryText" isCentered>

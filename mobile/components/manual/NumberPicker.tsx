@@ -1,17 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DecorativeFigure } from '@/components/figure/Figure';
-import { FieldError, ThemedText, ThemedTextInput, Touchable } from '@/components/ui';
-import { HEXAGRAMS, type Hexagram } from '@/content/hexagrams';
-import { buildLines, resolveCast } from '@/domain/hexagrams';
+import { FieldError, TextField, ThemedText, Touchable } from '@/components/ui';
+import { buildLines, findHexagram, resolveCast } from '@/domain/hexagrams';
 import { areLinesComplete, EMPTY_LINES, type PartialLines } from '@/domain/lines';
 import { createThemedStyles, radius, spacing, useIsStackedLayout } from '@/theme';
 
 const POSITIONS = EMPTY_LINES.map((_, index) => index + 1);
-
-function findHexagram(numberText: string): Hexagram | undefined {
-  return HEXAGRAMS[Number(numberText) - 1];
-}
 
 interface NumberPickerProps {
   lines: PartialLines;
@@ -25,6 +20,7 @@ export function NumberPicker({ lines, onChange }: NumberPickerProps): ReactEleme
   const cast = areLinesComplete(lines) ? resolveCast(lines) : null;
   const [numberText, setNumberText] = useState(String(cast?.primaryNumber ?? ''));
   const [positions, setPositions] = useState(cast?.changingPositions ?? []);
+  const isNumberInvalid = numberText !== '' && !findHexagram(numberText);
 
   function updateCast(changedText: string, changedPositions: number[]): void {
     const hexagram = findHexagram(changedText);
@@ -47,7 +43,7 @@ export function NumberPicker({ lines, onChange }: NumberPickerProps): ReactEleme
           <ThemedText aria-hidden variant="label" color="secondaryText">
             Hexagram
           </ThemedText>
-          <ThemedTextInput
+          <TextField
             label="Hexagram number"
             variant="title"
             placeholder="1 to 64"
@@ -55,12 +51,12 @@ export function NumberPicker({ lines, onChange }: NumberPickerProps): ReactEleme
             selectTextOnFocus
             value={numberText}
             onChangeText={(text) => updateCast(text, positions)}
-            style={styles.numberInput}
+            isInvalid={isNumberInvalid}
           />
         </View>
         <DecorativeFigure lines={cast?.lines ?? []} width={84} />
       </View>
-      {numberText !== '' && !findHexagram(numberText) && <FieldError message="Enter a number from 1 to 64." />}
+      {isNumberInvalid && <FieldError message="Enter a number from 1 to 64." />}
       <View role="group" aria-label="Changing lines" style={styles.field}>
         <ThemedText aria-hidden variant="label" color="secondaryText">
           Changing lines
@@ -95,13 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
   stackedNumberRow: { flexDirection: 'column-reverse', alignItems: 'center', gap: spacing.lg },
   field: { alignSelf: 'stretch', gap: spacing.sm },
   flexible: { flex: 1 },
-  numberInput: {
-    minHeight: 64,
-    paddingHorizontal: spacing.lg,
-    lineHeight: undefined,
-    borderRadius: radius.md,
-    backgroundColor: colors.fill,
-  },
   positions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   // Three to a row: the lower trigram, then the upper.
   position: {

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ThemedText, Touchable } from '@/components/ui';
+import { TextButton, ThemedText } from '@/components/ui';
 import { useReadingQuery } from '@/state/readings';
 import { spacing } from '@/theme';
 
-/** Names the reading that the question follows up on. */
-export function ParentReadingNote({
-  readingId,
-  onUnlink,
-}: {
+interface ParentReadingNoteProps {
   readingId: string;
   onUnlink(): void;
-}): ReactElement | null {
+}
+
+/** Names the reading that the question follows up on. */
+export function ParentReadingNote({ readingId, onUnlink }: ParentReadingNoteProps): ReactElement | null {
   const { data: parentReading } = useReadingQuery(readingId);
   if (!parentReading) return null;
   return (
@@ -19,9 +18,7 @@ export function ParentReadingNote({
       <ThemedText variant="detail" color="secondaryText" numberOfLines={3} style={styles.text}>
         {`Follows up on “${parentReading.question}”`}
       </ThemedText>
-      <Touchable onPress={onUnlink} style={styles.button}>
-        <ThemedText variant="option">Unlink</ThemedText>
-      </Touchable>
+      <TextButton label="Unlink" onPress={onUnlink} />
     </View>
   );
 }
@@ -35,5 +32,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   text: { flex: 1 },
-  button: { justifyContent: 'center' },
 });

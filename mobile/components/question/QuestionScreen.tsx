@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { CoachPanel } from '@/components/coach/CoachPanel';
-import { Button, Hint, ScrollScreen, ThemedText } from '@/components/ui';
+import { Button, Hint, Introduction, ScrollScreen } from '@/components/ui';
 import { isValidQuestion } from '@/domain/limits';
 import { QUESTION_FORM, useFormDraft } from '@/state/formDrafts';
 import { useReadingCountQuery } from '@/state/readings';
@@ -42,9 +42,7 @@ export function QuestionScreen(): ReactElement {
         </>
       }
     >
-      <ThemedText role="heading" variant="title">
-        What is on your mind?
-      </ThemedText>
+      <Introduction title="What is on your mind?" />
       <QuestionField
         placeholder="A question or a concern, in your own words"
         value={question}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui';
 import { TOPIC_LABELS, TOPICS, type Topic } from '@/domain/reading';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowLayout } from '@/theme';
 
 interface TopicPickerProps {
   value: Topic | null;
@@ -10,6 +10,7 @@ interface TopicPickerProps {
 }
 
 export function TopicPicker({ value, onChange }: TopicPickerProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View role="group" aria-label="Topic" style={styles.chips}>
       {TOPICS.map((topic) => (
@@ -17,6 +18,7 @@ export function TopicPicker({ value, onChange }: TopicPickerProps): ReactElement
           key={topic}
           label={TOPIC_LABELS[topic]}
           isSelected={topic === value}
+          isStretched={!isNarrow}
           onPress={() => onChange(topic === value ? null : topic)}
         />
       ))}

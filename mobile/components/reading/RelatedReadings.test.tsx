@@ -50,5 +50,5 @@ test('lists the remaining earlier readings on their own screen', async () => {
 test('shows no section for a reading without related ones', async () => {
   await renderApp('/reading/oldest', { readings: JOURNAL });
 
-  expect(screen.queryByText(/Earlier readings|Follows on from|Follow-up reading/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Earlier readings|Follows up on|Follow-up reading/)).not.toBeOnTheScreen();
 });

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LoadErrorNotice } from '@/components/diary/LoadErrorNotice';
 import { ReadingOutcomeRow } from '@/components/diary/ReadingOutcomeRow';
 import { ReadingRow } from '@/components/diary/ReadingRow';
-import { ListGroup, ListRow, Section } from '@/components/ui';
+import { ListGroup, ListRow, LoadErrorNotice, Section } from '@/components/ui';
 import { formatHexagramTitle } from '@/domain/hexagramLabels';
 import { getHexagram } from '@/domain/hexagrams';
 import type { Reading } from '@/domain/reading';
@@ -21,7 +20,7 @@ export function RelatedReadings({ reading }: { reading: Reading }): ReactElement
   return (
     <>
       {parent && (
-        <Section title="Follows on from">
+        <Section title="Follows up on">
           <ListGroup>
             <ReadingRow reading={parent} />
           </ListGroup>

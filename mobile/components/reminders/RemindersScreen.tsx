@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react';
-import { Button, Notice, ScrollScreen, SegmentedControl, type SegmentOption } from '@/components/ui';
+import {
+  Button,
+  Notice,
+  ScrollScreen,
+  SegmentedControl,
+  StatusCard,
+  StatusIcon,
+  type SegmentOption,
+} from '@/components/ui';
 import { isReminderEnabled, type ReminderSetting } from '@/domain/reminders';
 import { useReminder } from '@/state/reminders';
 import { useServices } from '@/state/services';
 import { NextReminder } from './NextReminder';
-import { RemindersOffCard } from './RemindersOffCard';
 import { ReminderTimeRow } from './ReminderTimeRow';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -48,7 +55,13 @@ export function RemindersScreen(): ReactElement {
           <Button label="Open settings" onPress={() => notifier.openSystemSettings()} />
         </Notice>
       )}
-      {!isEnabled && !hasFailed && !isPermissionDenied && <RemindersOffCard />}
+      {!isEnabled && !hasFailed && !isPermissionDenied && (
+        <StatusCard
+          illustration={<StatusIcon name="bell" />}
+          title="Make time to reflect"
+          message="One quiet reminder, each day or each week. It never shows anything from your journal."
+        />
+      )}
     </ScrollScreen>
   );
 }

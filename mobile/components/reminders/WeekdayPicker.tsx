@@ -7,6 +7,8 @@ import { createThemedStyles, radius, spacing, useIsStackedLayout } from '@/theme
 const WEEKDAYS_MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 /** The screen width that seven touch targets need. */
 const MIN_SINGLE_ROW_WIDTH = 360;
+/** Fits "Wed" at the default text size. */
+const MIN_ABBREVIATION_WIDTH = 45;
 
 interface WeekdayPickerProps {
   /** 0 is Sunday. */
@@ -16,7 +18,7 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isWrapped = useIsStackedLayout() || width < MIN_SINGLE_ROW_WIDTH;
   return (
     <Section title="Day">
@@ -30,14 +32,14 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactEle
               aria-checked={isSelected}
               aria-label={WEEKDAY_NAMES[weekday]}
               onPress={() => onChange(weekday)}
-              style={isWrapped ? styles.wrappedTarget : styles.squareTarget}
+              style={
+                isWrapped
+                  ? [styles.wrappedTarget, { minWidth: MIN_ABBREVIATION_WIDTH * fontScale }]
+                  : styles.squareTarget
+              }
             >
               <View style={[styles.option, isSelected && styles.selectedOption]}>
-                <ThemedText
-                  color={isSelected ? 'onPrimary' : 'text'}
-                  isCentered
-                  style={isWrapped && styles.wrappedLabel}
-                >
+                <ThemedText color={isSelected ? 'onPrimary' : 'text'} isCentered>
                   {WEEKDAY_NAMES[weekday].slice(0, isWrapped ? 3 : 1)}
                 </ThemedText>
               </View>
@@ -53,8 +55,13 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', margin: -spacing.xs },
   wrappedRow: { flexWrap: 'wrap' },
   squareTarget: { flex: 1, aspectRatio: 1, padding: spacing.xs },
-  wrappedTarget: { minWidth: '25%', padding: spacing.xs },
-  wrappedLabel: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  option: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.full, backgroundColor: colors.card },
+  wrappedTarget: { width: '25%', padding: spacing.xs },
+  option: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.card,
+  },
   selectedOption: { backgroundColor: colors.primary },
 }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FieldError, ListGroup, ListRow, Section, SegmentedControl, type SegmentOption } from '@/components/ui';
 import type { Preferences } from '@/domain/preferences';
 import { usePreferences, useUpdatePreferences } from '@/state/preferences';
@@ -21,7 +22,7 @@ export function AppearanceSection(): ReactElement {
             options={THEME_OPTIONS}
             value={theme}
             onChange={(value) => update.mutate({ theme: value })}
-            style={{ flexGrow: 1 }}
+            style={styles.themePicker}
           />
         </ListRow>
         <ListRow title="Text size" value="Follows your phone" />
@@ -30,3 +31,5 @@ export function AppearanceSection(): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ themePicker: { flexGrow: 1, minWidth: '74%' } });

@@ -1,22 +1,21 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { ExportBackupRow } from '@/components/backup/ExportBackupRow';
 import {
   Button,
-  Card,
   FieldError,
+  Hint,
+  Introduction,
   ListGroup,
   Notice,
   ProgressBar,
   ScrollScreen,
   Section,
-  ThemedText,
-  ThemedTextInput,
+  TextField,
 } from '@/components/ui';
 import { useDeleteAllData } from '@/state/dataDeletion';
 import { useIsSignedIn } from '@/state/session';
-import { spacing } from '@/theme';
 
 const CONFIRMATION_WORD = 'DELETE';
 const CONFIRMATION_LABEL = `Type ${CONFIRMATION_WORD} to confirm`;
@@ -36,6 +35,7 @@ export function DeleteAllScreen(): ReactElement {
     <>
       {deletion.isError && <FieldError message="Couldn’t delete your journal. Nothing was removed. Try again." />}
       {deletion.isPending && <ProgressBar label="Deleting your journal" fraction={deletion.progress} />}
+      {!isConfirmed && <Hint>{`Type ${CONFIRMATION_WORD} to continue.`}</Hint>}
       <Button
         label={isSignedIn ? 'Delete on every device' : 'Delete everything'}
         variant="destructive"
@@ -47,7 +47,11 @@ export function DeleteAllScreen(): ReactElement {
   );
 
   return (
-    <ScrollScreen leadingButton="back" largeTitle="Delete all data" footer={footer}>
+    <ScrollScreen leadingButton="back" title="Delete all data" footer={footer}>
+      <Introduction title="Erase your whole journal?">
+        Every reading, note and unfinished question on this phone will be erased. Your settings stay. This can’t be
+        undone.
+      </Introduction>
       {isSignedIn && (
         <Notice
           icon="cloud"
@@ -55,29 +59,20 @@ export function DeleteAllScreen(): ReactElement {
           message="You are signed in, so your readings will also be erased from your account and your other devices. To clear only this phone, sign out first."
         />
       )}
-      <ThemedText color="secondaryText">
-        Every reading on this phone will be erased, with its notes, outcome and interpretation, and so will any question
-        you haven’t cast yet. This can’t be undone. Your settings stay as they are.
-      </ThemedText>
       <ListGroup>
         <ExportBackupRow title="Export a backup first" />
       </ListGroup>
-      <Section title="Confirmation" footnote={`${CONFIRMATION_LABEL}.`}>
-        <Card style={styles.inputCard}>
-          <ThemedTextInput
-            label={CONFIRMATION_LABEL}
-            value={typedText}
-            onChangeText={setTypedText}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="done"
-            style={styles.input}
-          />
-        </Card>
+      <Section title={CONFIRMATION_LABEL}>
+        <TextField
+          label={CONFIRMATION_LABEL}
+          value={typedText}
+          onChangeText={setTypedText}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
       </Section>
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ inputCard: { padding: 0 }, input: { padding: spacing.lg } });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Introduction } from '@/components/account/Introduction';
-import { Button, FieldError, Hint, ScrollScreen, useAnnouncement } from '@/components/ui';
+import { useWrappableEmail } from '@/components/account/useWrappableEmail';
+import { Button, FieldError, Hint, Introduction, ScrollScreen, useAnnouncement } from '@/components/ui';
 import { CODE_LENGTH } from '@/domain/signIn';
 import { formatCount } from '@/domain/text';
 import { useRequestCode, useSignIn } from '@/state/account';
@@ -18,6 +18,7 @@ export function CodeScreen({ email }: { email: string }): ReactElement {
   const { dialogs } = useServices();
   const signIn = useSignIn();
   const resend = useRequestCode();
+  const wrappableEmail = useWrappableEmail(email);
   const [code, setCode] = useState('');
   const problem = describeSignInError(resend.error ?? signIn.error);
   const isComplete = code.length === CODE_LENGTH;
@@ -55,7 +56,7 @@ export function CodeScreen({ email }: { email: string }): ReactElement {
   return (
     <ScrollScreen leadingButton="back" title="Sign in">
       <Introduction title="Check your email">
-        {`We sent a ${resend.isSuccess ? 'new' : 'six-digit'} code to ${email}. It works for 10 minutes.`}
+        {`We sent a ${resend.isSuccess ? 'new' : 'six-digit'} code to ${wrappableEmail}. It works for 10 minutes.`}
       </Introduction>
       <CodeField code={code} isInvalid={problem?.kind === 'input'} onChange={changeCode} />
       {problem && <FieldError message={problem.message} />}

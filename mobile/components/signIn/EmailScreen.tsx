@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Introduction } from '@/components/account/Introduction';
-import { Button, FieldError, ScrollScreen, Section, ThemedTextInput } from '@/components/ui';
+import { Button, FieldError, Introduction, ScrollScreen, Section, TextField } from '@/components/ui';
 import { isPlausibleEmail, normalizeEmail } from '@/domain/signIn';
 import { useRequestCode } from '@/state/account';
-import { createThemedStyles, radius, spacing } from '@/theme';
 import { describeSignInError, INVALID_EMAIL } from './signInErrors';
 
 function openCodeScreen(email: string): void {
@@ -12,7 +10,6 @@ function openCodeScreen(email: string): void {
 }
 
 export function EmailScreen(): ReactElement {
-  const styles = useStyles();
   const codeRequest = useRequestCode();
   const [text, setText] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
@@ -47,7 +44,7 @@ export function EmailScreen(): ReactElement {
         We’ll send you a six-digit code. If you are new, signing in creates your account.
       </Introduction>
       <Section title="Email">
-        <ThemedTextInput
+        <TextField
           label="Email"
           placeholder="you@example.com"
           value={text}
@@ -60,23 +57,10 @@ export function EmailScreen(): ReactElement {
           inputMode="email"
           enterKeyHint="send"
           submitBehavior="submit"
-          style={[styles.input, problem?.kind === 'input' && styles.invalidInput]}
+          isInvalid={problem?.kind === 'input'}
         />
         {problem && <FieldError message={problem.message} />}
       </Section>
     </ScrollScreen>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  input: {
-    minHeight: 52,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderRadius: radius.md,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
-  invalidInput: { borderColor: colors.accent },
-}));

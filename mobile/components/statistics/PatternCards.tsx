@@ -8,6 +8,7 @@ import {
   buildTopicPoints,
   buildWeekdayPoints,
   buildYearPoints,
+  findPeaks,
 } from '@/domain/statistics/chartData';
 import {
   describeChangingChance,
@@ -72,7 +73,10 @@ export const PatternCards = memo(function PatternCards({ statistics }: { statist
         renderChart={(period) => <PracticeCalendar period={period} currentDay={statistics.currentDay} />}
       />
       <ChartCard title="By topic" summary={describePeaks(topicPoints, 'most frequent', 'topic')}>
-        <RowChart points={[...topicPoints, { name: 'No topic', count: topicCounts.get(null) ?? 0 }]} />
+        <RowChart
+          points={[...topicPoints, { name: 'No topic', count: topicCounts.get(null) ?? 0 }]}
+          peaks={findPeaks(topicPoints)}
+        />
       </ChartCard>
       <OutcomeCard statistics={statistics} />
     </>

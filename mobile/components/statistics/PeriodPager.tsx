@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ThemedText, Touchable } from '@/components/ui';
+import { Chip } from '@/components/ui';
 import type { Period } from '@/domain/statistics/periods';
 import { formatPeriod } from '@/domain/statistics/summaries';
-import { createThemedStyles, radius, spacing, useIsStackedLayout } from '@/theme';
+import { createThemedStyles, spacing, useIsStackedLayout } from '@/theme';
 import { ChartText } from './ChartText';
 
 interface PagerProps {
@@ -18,18 +18,13 @@ interface PageButtonProps extends PagerProps {
 }
 
 function PageButton({ label, chartTitle, targetPeriod, onSelect }: PageButtonProps): ReactElement {
-  const styles = useStyles();
   return (
-    <Touchable
+    <Chip
+      label={label}
       aria-label={`${label}: ${chartTitle}`}
       disabled={!targetPeriod}
       onPress={() => targetPeriod && onSelect(targetPeriod)}
-      style={styles.button}
-    >
-      <View style={styles.pill}>
-        <ThemedText variant="detail">{label}</ThemedText>
-      </View>
-    </Touchable>
+    />
   );
 }
 
@@ -77,11 +72,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   inlineCaption: { flex: 1 },
-  button: { justifyContent: 'center' },
-  pill: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.full,
-    backgroundColor: colors.fill,
-  },
 }));

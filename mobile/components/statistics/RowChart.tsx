@@ -14,11 +14,12 @@ interface RowChartProps {
   points: DataPoint[];
   /** The count that chance gives each point. */
   expectedCount?: number;
+  /** The points to accent. Defaults to the highest. */
+  peaks?: DataPoint[];
 }
 
-export function RowChart({ points, expectedCount }: RowChartProps): ReactElement {
+export function RowChart({ points, expectedCount, peaks = findPeaks(points) }: RowChartProps): ReactElement {
   const { chartWidth, estimateTextWidth } = useChartLayout();
-  const peaks = findPeaks(points);
   const maxCount = Math.max(getMaxCount(points), expectedCount ?? 0);
   const labels = points.map(({ name, rowLabel }) => rowLabel ?? name);
   const countWidth = estimateTextWidth([formatInteger(maxCount)]) + spacing.sm;

@@ -12,7 +12,7 @@ export function StatisticsScreen(): ReactElement {
   const statisticsQuery = useStatisticsQuery();
   if (!statisticsQuery.isSuccess) {
     return (
-      <Screen leadingButton="menu">
+      <Screen leadingButton="menu" largeTitle="Statistics">
         <QueryFallback query={statisticsQuery} />
       </Screen>
     );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, ThemedText } from '@/components/ui';
-import { spacing } from '@/theme';
+import { spacing, useIsStackedLayout } from '@/theme';
 
 interface TextSectionProps {
   title: string;
@@ -11,6 +11,7 @@ interface TextSectionProps {
 
 /** A ruled heading above a run of passages. */
 export function TextSection({ title, chineseName, children }: TextSectionProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <View style={styles.section}>
       <View>
@@ -18,9 +19,11 @@ export function TextSection({ title, chineseName, children }: TextSectionProps):
           <ThemedText role="heading" variant="section" style={styles.title}>
             {title}
           </ThemedText>
-          <ThemedText aria-hidden variant="chineseTitle" color="secondaryText">
-            {chineseName}
-          </ThemedText>
+          {chineseName !== undefined && !isStacked && (
+            <ThemedText aria-hidden variant="chineseTitle" color="secondaryText">
+              {chineseName}
+            </ThemedText>
+          )}
         </View>
         <Divider />
       </View>
@@ -31,12 +34,6 @@ export function TextSection({ title, chineseName, children }: TextSectionProps):
 
 const styles = StyleSheet.create({
   section: { gap: spacing.lg, marginVertical: spacing.xs },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 48, paddingVertical: spacing.sm },
+  title: { flex: 1 },
 });

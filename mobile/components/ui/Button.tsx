@@ -8,7 +8,14 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive' | 'plainDestructive';
 
-const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+interface ButtonColors {
+  foreground: ColorName;
+  background?: ColorName;
+}
+
+const DISABLED_COLORS: ButtonColors = { foreground: 'outline', background: 'fill' };
+
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'text', background: 'fill' },
   plain: { foreground: 'text' },
@@ -28,7 +35,7 @@ interface ButtonProps {
 
 export function Button({ label, onPress, variant = 'primary', icon, isDisabled, isBusy }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { foreground, background } = VARIANT_COLORS[variant];
+  const { foreground, background } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
       onPress={isBusy ? undefined : () => onPress()}
@@ -54,6 +61,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.lg,
+    // A disabled button changes colour instead of dimming.
+    opacity: 1,
   },
   filled: { minHeight: 52 },
   label: { flexShrink: 1 },

@@ -1,22 +1,28 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '@/theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends ComponentProps<typeof Touchable> {
   label: string;
-  isSelected: boolean;
-  onPress(): void;
+  /** When given, the chip is a checkbox; otherwise it is a button. */
+  isSelected?: boolean;
+  /** Takes a share of the row's free width instead of a fixed padding. */
+  isStretched?: boolean;
 }
 
-/** An option that a second press clears. */
-export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, isStretched, ...touchableProps }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <ThemedText variant="detail" color={isSelected ? 'onPrimary' : 'text'}>
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
+      {...touchableProps}
+    >
+      <View style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selectedChip]}>
+        <ThemedText variant="detail" color={isSelected ? 'onPrimary' : 'text'} isCentered>
           {label}
         </ThemedText>
       </View>
@@ -26,6 +32,8 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   target: { justifyContent: 'center', paddingVertical: spacing.xs },
-  chip: { paddingHorizontal: 11, paddingVertical: 9, borderRadius: radius.full, backgroundColor: colors.fill },
+  stretchedTarget: { flexGrow: 1 },
+  chip: { paddingHorizontal: spacing.md, paddingVertical: 9, borderRadius: radius.full, backgroundColor: colors.fill },
+  stretchedChip: { paddingHorizontal: spacing.xs },
   selectedChip: { backgroundColor: colors.primary },
 }));

@@ -2,18 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/theme';
-import { ThemedText } from './ThemedText';
+import { StatusMessage, type StatusMessageProps } from './StatusMessage';
 
-interface EmptyStateProps {
-  illustration?: ReactNode;
-  title: string;
-  message: string;
+interface EmptyStateProps extends StatusMessageProps {
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
 
 /** Fills a screen that has no content to show. */
-export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({ children, ...messageProps }: EmptyStateProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
@@ -21,23 +18,14 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >
       <View style={styles.topSpacer} />
-      <View style={styles.illustration}>{illustration}</View>
-      <ThemedText role="heading" variant="title" isCentered>
-        {title}
-      </ThemedText>
-      <ThemedText color="secondaryText" isCentered style={styles.message}>
-        {message}
-      </ThemedText>
-      {children}
-      <View style={styles.bottomSpacer} />
+      <StatusMessage isLarge {...messageProps} />
+      <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, gap: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   topSpacer: { flexGrow: 1 },
-  bottomSpacer: { flexGrow: 2 },
-  illustration: { alignItems: 'center', marginBottom: spacing.lg },
-  message: { marginHorizontal: spacing.xl, marginBottom: spacing.lg },
+  actions: { flexGrow: 2, gap: spacing.sm, marginTop: spacing.lg },
 });

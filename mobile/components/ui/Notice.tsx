@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { createThemedStyles, spacing } from '@/theme';
 import { useAnnouncement } from './announcements';
 import { Card } from './Card';
-import { Icon } from './Icon';
 import type { IconName } from './iconSymbols';
+import { IconText } from './IconText';
 import { ThemedText } from './ThemedText';
 
 interface NoticeProps {
@@ -15,18 +14,15 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-/** A problem that needs the user's attention, shown in place. */
+/** A problem that needs the user's attention, shown inline. */
 export function Notice({ title, message, icon = 'alert', children }: NoticeProps): ReactElement {
   const styles = useStyles();
-  useAnnouncement(title);
+  useAnnouncement(message === undefined ? title : `${title}. ${message}`);
   return (
     <Card role="alert" style={styles.card}>
-      <View style={styles.titleRow}>
-        <Icon name={icon} size={20} color="accent" />
-        <ThemedText variant="control" color="accent" style={styles.title}>
-          {title}
-        </ThemedText>
-      </View>
+      <IconText icon={icon} variant="control" color="accent">
+        {title}
+      </IconText>
       {message !== undefined && <ThemedText variant="explanation">{message}</ThemedText>}
       {children}
     </Card>
@@ -35,6 +31,4 @@ export function Notice({ title, message, icon = 'alert', children }: NoticeProps
 
 const useStyles = createThemedStyles((colors) => ({
   card: { backgroundColor: colors.accentFill, gap: spacing.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useColors } from '@/theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Icon } from './Icon';
+import { StatusIcon } from './StatusIcon';
 
 interface QueryFallbackProps {
   query: { isError: boolean; refetch(): unknown };
@@ -16,7 +16,7 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
     return <ActivityIndicator aria-label="Loading" color={colors.secondaryText} style={styles.spinner} />;
   return (
     <EmptyState
-      illustration={<Icon name="alert" size={40} color="secondaryText" />}
+      illustration={<StatusIcon name="alert" />}
       title="Couldn’t read your journal"
       message="Nothing has been changed or lost."
     >

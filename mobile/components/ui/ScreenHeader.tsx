@@ -2,19 +2,30 @@ import { useNavigation } from 'expo-router';
 import { DrawerActions } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
-import { spacing } from '@/theme';
-import { HeaderButton } from './HeaderButton';
+import { createThemedStyles, spacing } from '@/theme';
+import { HeaderButton, useHeaderButtonWidth } from './HeaderButton';
 import { ThemedText } from './ThemedText';
 
 export interface ScreenHeaderProps {
   /** `menu` opens the sidebar; `back` closes the screen. */
   leadingButton: 'menu' | 'back';
   title?: string;
+  /** Repeats a heading of the content after that heading has scrolled out of view. */
+  scrolledTitle?: string;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ leadingButton, title, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  leadingButton,
+  title,
+  scrolledTitle,
+  actions,
+  isScrolled,
+}: ScreenHeaderProps & { isScrolled: boolean }): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
+  // Equal sides keep a long title centred when only one side has a button.
+  const sideStyle = [styles.side, { minWidth: useHeaderButtonWidth() }];
 
   function openSidebar(): void {
     Keyboard.dismiss();
@@ -22,8 +33,8 @@ export function ScreenHeader({ leadingButton, title, actions }: ScreenHeaderProp
   }
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.side}>
+    <View style={[styles.bar, isScrolled && styles.scrolledBar]}>
+      <View style={sideStyle}>
         {leadingButton === 'menu' ? (
           <HeaderButton icon="menu" label="Menu" onPress={openSidebar} />
         ) : (
@@ -35,18 +46,28 @@ export function ScreenHeader({ leadingButton, title, actions }: ScreenHeaderProp
           {title}
         </ThemedText>
       )}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      {isScrolled && scrolledTitle !== undefined && (
+        <ThemedText aria-hidden variant="navigationTitle" isCentered numberOfLines={1} style={styles.title}>
+          {scrolledTitle}
+        </ThemedText>
+      )}
+      <View style={[sideStyle, styles.actions]}>{actions}</View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: Platform.OS === 'android' ? spacing.md : spacing.xs,
+    justifyContent: 'space-between',
+    paddingHorizontal: Platform.OS === 'android' ? spacing.lg : spacing.xs,
+    paddingBottom: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.background,
   },
-  side: { flex: 1, flexDirection: 'row', minWidth: Platform.OS === 'android' ? 104 : 44 },
-  actions: { justifyContent: 'flex-end', minWidth: 0 },
-  title: { flexShrink: 1 },
-});
+  scrolledBar: { borderBottomColor: colors.divider },
+  side: { flexDirection: 'row' },
+  actions: { justifyContent: 'flex-end', gap: Platform.OS === 'android' ? spacing.sm : 0 },
+  title: { flex: 1 },
+}));

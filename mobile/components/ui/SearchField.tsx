@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useIsStackedLayout } from '@/theme';
 import { Icon } from './Icon';
-import { ThemedText } from './ThemedText';
+import { TextButton } from './TextButton';
 import { ThemedTextInput } from './ThemedTextInput';
-import { Touchable } from './Touchable';
 
 interface SearchFieldProps {
   label: string;
@@ -31,11 +30,12 @@ export function SearchField({ label, placeholder, value, onChangeText }: SearchF
         style={styles.input}
       />
       {value !== '' && (
-        <Touchable aria-label="Clear search" onPress={() => onChangeText('')} style={styles.clearButton}>
-          <ThemedText variant="option" color="secondaryText">
-            Clear
-          </ThemedText>
-        </Touchable>
+        <TextButton
+          label="Clear"
+          aria-label="Clear search"
+          onPress={() => onChangeText('')}
+          style={styles.clearButton}
+        />
       )}
     </View>
   );
@@ -51,5 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   // A line height pushes the text of a single-line input off centre on iOS.
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_TARGET, padding: spacing.sm, lineHeight: undefined },
-  clearButton: { justifyContent: 'center', paddingHorizontal: spacing.md },
+  clearButton: { paddingHorizontal: spacing.md },
 }));

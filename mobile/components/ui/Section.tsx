@@ -20,9 +20,11 @@ export function Section({ title, status, footnote, children }: SectionProps): Re
           <ThemedText role="heading" variant="label" color="secondaryText">
             {title}
           </ThemedText>
-          <ThemedText variant="label" color="secondaryText" style={styles.status}>
-            {status}
-          </ThemedText>
+          {status !== undefined && (
+            <ThemedText variant="label" color="secondaryText" style={styles.status}>
+              {status}
+            </ThemedText>
+          )}
         </View>
       )}
       {children}
@@ -37,7 +39,13 @@ export function Section({ title, status, footnote, children }: SectionProps): Re
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginTop: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginTop: spacing.xs,
+  },
   status: { textTransform: 'none', fontWeight: '400', letterSpacing: 0 },
   inset: { paddingHorizontal: spacing.xs },
 });

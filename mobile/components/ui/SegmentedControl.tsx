@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, radius, spacing } from '@/theme';
+import { createThemedStyles, radius, spacing, useIsStackedLayout } from '@/theme';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
@@ -27,6 +27,7 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -38,9 +39,9 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             aria-label={option.accessibleName}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isStacked && styles.equalSegment]}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View style={[styles.thumb, isStacked && styles.paddedThumb, isSelected && styles.selectedThumb]}>
               <ThemedText variant="option" color={isSelected ? 'onPrimary' : 'text'} isCentered>
                 {option.label}
               </ThemedText>
@@ -61,12 +62,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.md,
   },
   segment: { flexGrow: 1, padding: spacing.xs },
+  // With large text, each segment is as wide as its label instead, so that the row can wrap.
+  equalSegment: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.sm,
   },
+  paddedThumb: { paddingHorizontal: spacing.sm },
   selectedThumb: { backgroundColor: colors.primary },
 }));

@@ -12,7 +12,13 @@ interface TextAreaProps extends ThemedTextInputProps {
 export function TextArea({ footer, variant = 'passage', ...inputProps }: TextAreaProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <ThemedTextInput multiline scrollEnabled={false} variant={variant} style={styles.input} {...inputProps} />
+      <ThemedTextInput
+        multiline
+        scrollEnabled={false}
+        variant={variant}
+        style={[styles.input, footer !== undefined && styles.inputAboveFooter]}
+        {...inputProps}
+      />
       {footer}
     </Card>
   );
@@ -22,4 +28,5 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   // iOS applies its own top padding to a multiline input unless paddingTop is set.
   input: { minHeight: 96, padding: spacing.lg, paddingTop: spacing.lg, verticalAlign: 'top' },
+  inputAboveFooter: { minHeight: 80, paddingBottom: spacing.xs },
 });

@@ -12,7 +12,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );

@@ -1,4 +1,4 @@
-import { askQuestion, getButton, getTextbox, tossLines } from '../actions';
+import { askQuestion, getButton, getTextbox, setPreviewOption, tossLines } from '../actions';
 import { expect, test } from '../fixtures';
 import { castLines, getRadio, selectCastMethod } from '../practiceActions';
 
@@ -31,6 +31,13 @@ test('cast', async ({ page, captureState }) => {
   await getButton(page, 'Keep casting').click();
   await page.getByRole('img', { name: 'Line 4' }).locator('svg').hover();
   await captureState('cast');
+
+  await setPreviewOption(page, 'storage', 'full');
+  await getButton(page, 'Toss').click();
+  await expect(page.getByRole('heading', { name: 'Line 6 of 6' })).toBeVisible();
+  await getButton(page, 'Toss').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState('cast-save-failed');
 });
 
 test('casting method', async ({ page, captureState }) => {

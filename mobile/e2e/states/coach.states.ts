@@ -31,14 +31,19 @@ test('coach', async ({ page, context, captureState }) => {
   await rephraseQuestion(QUESTION, 'Daily limit reached');
   await captureState('coach-daily-limit', { isFullLength: true });
 
-  await page.route('**/coach', () => undefined);
-  await getButton(page, 'Rephrase').click();
-  await expect(page.getByRole('progressbar', { name: 'Writing' })).toBeVisible();
-  await captureState('coach-loading');
+  await page.route('**/coach', (route) => route.fulfill({ status: 500 }));
+  await rephraseQuestion(QUESTION, 'Couldn’t reach the coach');
+  await captureState('coach-failed', { isFullLength: true });
 
   await context.setOffline(true);
   await expect(getButton(page, 'Suggest')).toBeDisabled();
-  await captureState('coach-offline');
+  await captureState('coach-offline', { isFullLength: true });
+
+  await context.setOffline(false);
+  await page.route('**/coach', () => undefined);
+  await getButton(page, 'Rephrase').click();
+  await expect(page.getByRole('progressbar', { name: 'Writing' })).toBeVisible();
+  await captureState('coach-loading', { isFullLength: true });
 });
 
 test('interpretation and follow-up questions', async ({ page, captureState }) => {
@@ -58,4 +63,8 @@ test('interpretation and follow-up questions', async ({ page, captureState }) =>
   await getButton(page, 'Follow-up questions').click();
   await expect(getButton(page, 'Regenerate')).toBeVisible();
   await captureState('followups', { isFullLength: true });
+
+  await getButton(page, /\?$/).first().click();
+  await expect(getButton(page, 'Unlink')).toBeVisible();
+  await captureState('question-followup', { isFullLength: true });
 });

@@ -16,6 +16,11 @@ test('diary with readings', async ({ page, captureState }) => {
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureState('diary');
 
+  await page.getByRole('searchbox').hover();
+  await page.mouse.wheel(0, 600);
+  await expect(page.getByRole('searchbox')).not.toBeInViewport();
+  await captureState('diary-scrolled');
+
   await page.getByRole('searchbox').fill('zeppelin');
   await expect(getVisibleText(page, 'No readings found')).toBeVisible();
   await captureState('diary-no-results');

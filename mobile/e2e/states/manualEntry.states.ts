@@ -23,4 +23,8 @@ test('edit reading', async ({ page, captureState }) => {
   await page.goto('/reading/sample-1/edit?sample=1');
   await expect(getButton(page, 'Save')).toBeEnabled();
   await captureState('edit-reading');
+
+  await page.getByLabel('Date', { exact: true }).fill('2099-01-01');
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await captureState('edit-reading-future-date', { isFullLength: true });
 });

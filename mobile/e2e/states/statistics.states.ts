@@ -1,4 +1,4 @@
-import { enterReading, getButton, getVisibleText, openFromSidebar } from '../actions';
+import { enterReading, getButton, getVisibleText, openFromSidebar, setPreviewOption } from '../actions';
 import { expect, test } from '../fixtures';
 
 /** The preview inserts 10,000 readings before it shows the `large` sample. */
@@ -15,6 +15,15 @@ test('statistics below three readings', async ({ page, captureState }) => {
   await openFromSidebar(page, 'Statistics');
   await expect(page.getByRole('group', { name: 'Total readings: 1' })).toBeVisible();
   await captureState('statistics-one-reading', { isFullLength: true });
+});
+
+test('statistics of an unreadable journal', async ({ page, captureState }) => {
+  await page.goto('/');
+  await expect(getVisibleText(page, 'No readings yet')).toBeVisible();
+  await setPreviewOption(page, 'storage', 'unreadable');
+  await openFromSidebar(page, 'Statistics');
+  await expect(getVisibleText(page, 'Couldn’t read your journal')).toBeVisible();
+  await captureState('statistics-failed');
 });
 
 for (const [name, sampleName] of [

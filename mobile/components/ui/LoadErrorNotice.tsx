@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Button, Notice } from '@/components/ui';
+import { Button } from './Button';
+import { Notice } from './Notice';
 
 /** The error state of a journal query that fills only a part of its screen. */
 export function LoadErrorNotice({ title, onRetry }: { title: string; onRetry(): void }): ReactElement {

@@ -8,7 +8,7 @@ import { spacing, useIsStackedLayout } from '@/theme';
 
 const FIGURE_WIDTH = 36;
 
-/** The cast and question that a generated text is about. */
+/** The cast and question of the reading that a screen is about. */
 export function CastCard({ reading }: { reading: Reading }): ReactElement {
   const isStacked = useIsStackedLayout();
   return (

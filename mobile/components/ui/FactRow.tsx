@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, ThemedText, type IconName } from '@/components/ui';
 import { spacing, useIsStackedLayout } from '@/theme';
+import { Icon } from './Icon';
+import type { IconName } from './iconSymbols';
+import { ThemedText } from './ThemedText';
 
 interface FactRowProps {
   icon: IconName;
