@@ -24,3 +24,16 @@ export function createStore<State>(initialState: State): Store<State> {
     },
   };
 }
+
+/** Resolves as soon as the state of `store` is true. */
+export function waitUntilTrue(store: ReadonlyStore<boolean>): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(resolveIfTrue);
+    function resolveIfTrue(): void {
+      if (!store.getState()) return;
+      unsubscribe();
+      resolve();
+    }
+    resolveIfTrue();
+  });
+}

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DeferredMount } from '@/components/lock/DeferredMount';
+import { DeferredSharing } from '@/components/lock/DeferredSharing';
 import { LockableView } from '@/components/lock/LockableView';
 import { LockScreen } from '@/components/lock/LockScreen';
 import { ReminderPressHandler } from '@/components/reminders/ReminderPressHandler';
@@ -13,7 +14,7 @@ export function RootNavigator(): ReactElement {
   useExpiredDraftFinalization();
   useReminderRescheduling();
   return (
-    <>
+    <DeferredSharing isUnlocked={canOpenScreens}>
       <LockableView isLocked={isLocked}>
         <Stack
           screenOptions={{ headerShown: false }}
@@ -23,6 +24,6 @@ export function RootNavigator(): ReactElement {
       </LockableView>
       {isLocked && <LockScreen hasUnlockFailed={hasUnlockFailed} onUnlock={unlockJournal} />}
       {canOpenScreens && <ReminderPressHandler />}
-    </>
+    </DeferredSharing>
   );
 }
