@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '@/components/figure/BrandMark';
 import { EmptyState } from '@/components/ui';
 import { useColors } from '@/theme';
@@ -12,9 +13,12 @@ interface MessageScreenProps {
 
 /** A whole-screen message that needs no navigator. */
 export function MessageScreen(props: MessageScreenProps): ReactElement {
+  const colors = useColors();
+  // SafeAreaView finds its provider among native ancestors, which the lock's overlay does not have.
+  const insets = useSafeAreaInsets();
   return (
-    <SafeAreaView edges={['top']} style={{ flex: 1, backgroundColor: useColors().background }}>
+    <View style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}>
       <EmptyState illustration={<BrandMark width={72} />} {...props} />
-    </SafeAreaView>
+    </View>
   );
 }

@@ -13,7 +13,8 @@ export function RootLayout(): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      {/* Preloading flashes the iOS keyboard over the splash screen and the Face ID prompt. */}
+      <KeyboardProvider preload={false}>
         <QueryClientProvider client={queryClient}>
           <AppThemeProvider>
             <AccountSessionProvider>
