@@ -1,8 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ServicesContext, type Services } from '@/state/services';
-
-const routeContext = require.context('./app');
+import { routeContext } from './routeContext';
 
 export function App({ services }: { services: Services }): ReactElement {
   return (

@@ -5,11 +5,17 @@ import { ThemedText } from '@/components/ui';
 import type { DateTimeInputProps } from '@/services/nativeControls';
 import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing } from '@/theme';
 
+type DateTimeValue = Pick<DateTimeInputProps, 'mode' | 'value'>;
+
+export function formatInputValue({ mode, value }: DateTimeValue): string {
+  return format(value, mode === 'date' ? 'd MMM yyyy' : 'HH:mm');
+}
+
 /** The value of a date or time input whose picker opens as a dialog. */
-export function DateTimeLabel({ mode, value }: Pick<DateTimeInputProps, 'mode' | 'value'>): ReactElement {
+export function DateTimeLabel(props: DateTimeValue): ReactElement {
   return (
     <View style={useStyles().label}>
-      <ThemedText>{format(value, mode === 'date' ? 'd MMM yyyy' : 'HH:mm')}</ThemedText>
+      <ThemedText>{formatInputValue(props)}</ThemedText>
     </View>
   );
 }

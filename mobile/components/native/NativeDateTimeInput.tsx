@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { Touchable } from '@/components/ui';
 import type { DateTimeInputProps } from '@/services/nativeControls';
 import { ColorSchemeContext, useColors } from '@/theme';
-import { DateTimeLabel } from './DateTimeLabel';
+import { DateTimeLabel, formatInputValue } from './DateTimeLabel';
 
 export function NativeDateTimeInput({ label, onChange, ...range }: DateTimeInputProps): ReactElement {
   const colors = useColors();
@@ -13,7 +13,10 @@ export function NativeDateTimeInput({ label, onChange, ...range }: DateTimeInput
 
   if (Platform.OS === 'android') {
     return (
-      <Touchable accessibilityHint={label} onPress={() => DateTimePickerAndroid.open(pickerProps)}>
+      <Touchable
+        aria-label={`${label}, ${formatInputValue(range)}`}
+        onPress={() => DateTimePickerAndroid.open(pickerProps)}
+      >
         <DateTimeLabel mode={range.mode} value={range.value} />
       </Touchable>
     );
