@@ -12,6 +12,7 @@ test.each([
   [{ reviewDate: '2027-01-09' }, 1],
   [{ reviewDate: '2026-06-01' }, 1],
   [{ reviewDate: '2027-01-09', outcome: ' \n' }, 1],
+  [{ reviewDate: '2027-01-09', outcome: '\u00A0\u3000' }, 1],
   [{ reviewDate: '2027-01-09', outcome: 'It passed.' }, 0],
   [{ reviewDate: '2027-01-10' }, 0],
   [{ reviewDate: null }, 0],

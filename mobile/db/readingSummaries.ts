@@ -1,4 +1,4 @@
-import { count, desc, sql, type SQL } from 'drizzle-orm';
+import { desc, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Session } from './database';
 import { readings } from './schema';
@@ -6,9 +6,9 @@ import { readings } from './schema';
 /** More characters than a list row can show. */
 const OUTCOME_EXCERPT_LENGTH = 500;
 
-/** True where `column` holds anything but white space. */
+/** True where `column` holds anything but white space, which includes no-break and ideographic spaces. */
 export function hasText(column: SQLiteColumn): SQL<boolean> {
-  return sql`(trim(${column}, char(9, 10, 13, 32)) <> '')`.mapWith(Boolean);
+  return sql`(trim(${column}, char(9, 10, 13, 32, 160, 12288)) <> '')`.mapWith(Boolean);
 }
 
 /** Selects a `ReadingPreview` from the `readings` table. */
@@ -28,6 +28,5 @@ export const newestFirstOrder = [desc(readings.createdAt), desc(readings.id)];
 
 /** Counts all readings, drafts included. */
 export async function countReadings(session: Session): Promise<number> {
-  const [{ readingCount }] = await session.select({ readingCount: count() }).from(readings);
-  return readingCount;
+  return session.$count(readings);
 }

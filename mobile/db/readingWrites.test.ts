@@ -1,10 +1,22 @@
-import { buildReading, listStoredReadings, storeRecords, TEST_NOW } from '@/test/readings';
+import { buildReading, editReading, listStoredReadings, storeRecords, TEST_NOW } from '@/test/readings';
 import { createTestDatabase } from '@/test/sqlJsExecutor';
-import { deleteReading, finalizeExpiredDrafts } from './readingWrites';
+import { listDiaryPage } from './diary';
+import { deleteReading, finalizeExpiredDrafts, saveReading } from './readingWrites';
 import { account } from './schema';
+
+test('makes a saved note searchable', async () => {
+  const database = await createTestDatabase();
+  const reading = buildReading();
+  await storeRecords(database, [reading]);
+
+  await database.runTransaction((session) => saveReading(session, editReading(reading, { notes: 'Van' }, 'local')));
+
+  expect(await database.runQuery((session) => listDiaryPage(session, { searchQuery: 'van' }, null))).toHaveLength(1);
+});
 
 test.each([
   ['2027-01-08T14:59:00.000Z', '', 'saved'],
+  ['2027-01-08T14:59:00.000Z', ' ', 'saved'],
   ['2027-01-08T15:01:00.000Z', '', 'draft'],
   ['2027-01-08T14:59:00.000Z', 'Unfinished thought', 'draft'],
 ])('leaves a draft from %s with notes "%s" as %s', async (createdAt, notes, expectedStatus) => {

@@ -1,5 +1,6 @@
 // Reads and writes whole records. An id is in `readings` or among the last account's tombstones, never both.
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import isEqual from 'fast-deep-equal';
 import { isLiveReading, isTombstone, type Reading, type ReadingRecord, type Tombstone } from '@/domain/reading';
 import { normalizeSearchText } from '@/domain/text';
 import { isInList, replaceRows } from './bulkSql';
@@ -19,12 +20,15 @@ export const tombstoneSelection = {
   versions: tombstones.versions,
 };
 
+/** True for the tombstones of the account that was last signed in. */
+export const isOwnTombstone = eq(tombstones.userId, sql`(select user_id from ${account})`);
+
 export function getIds(records: ReadingRecord[]): string[] {
   return records.map((record) => record.id);
 }
 
 /** Returns the id of the account that was last signed in, or null if the device never had one. */
-export async function findLastUserId(session: Session): Promise<string | null> {
+async function findLastUserId(session: Session): Promise<string | null> {
   const row = await session.select({ userId: account.userId }).from(account).get();
   return row?.userId ?? null;
 }
@@ -42,8 +46,17 @@ export async function findRecords(session: Session, ids: string[]): Promise<Map<
       : await session
           .select(tombstoneSelection)
           .from(tombstones)
-          .where(and(eq(tombstones.userId, sql`(select user_id from ${account})`), isInList(tombstones.id, ids)));
+          .where(and(isOwnTombstone, isInList(tombstones.id, ids)));
   return new Map([...storedTombstones, ...liveReadings].map((record) => [record.id, record]));
+}
+
+function buildRow(reading: Reading, userId: string | null, state: SyncState): typeof readings.$inferInsert {
+  return {
+    ...reading,
+    syncState: userId === null ? 'local' : state,
+    rejectionReason: null,
+    searchText: normalizeSearchText(`${reading.question}\n${reading.notes}\n${reading.outcome}`),
+  };
 }
 
 async function writeReadings(
@@ -52,14 +65,10 @@ async function writeReadings(
   userId: string | null,
   state: SyncState,
 ): Promise<void> {
-  const rows = records.map((reading) => ({
-    ...reading,
-    syncState: userId === null ? 'local' : state,
-    searchText: normalizeSearchText(`${reading.question}\n${reading.notes}\n${reading.outcome}`),
-  }));
+  const rows = records.map((reading) => buildRow(reading, userId, state));
   await replaceRows(session, readings, rows);
   if (userId === null) return;
-  await session.delete(tombstones).where(and(eq(tombstones.userId, userId), isInList(tombstones.id, getIds(records))));
+  await session.delete(tombstones).where(and(isOwnTombstone, isInList(tombstones.id, getIds(records))));
 }
 
 async function writeTombstones(
@@ -86,4 +95,13 @@ export async function writeRecords(
   const newTombstones = records.filter(isTombstone);
   if (liveReadings.length > 0) await writeReadings(session, liveReadings, userId, state);
   if (newTombstones.length > 0) await writeTombstones(session, newTombstones, userId, state);
+}
+
+/** Replaces `storedReading` with `reading`. Writing only the columns that differ leaves most indexes untouched. */
+export async function writeChangedColumns(session: Session, storedReading: Reading, reading: Reading): Promise<void> {
+  const row = buildRow(reading, await findLastUserId(session), 'pending');
+  const changedEntries = Object.entries(row).filter(
+    ([key, value]) => !isEqual(value, storedReading[key as keyof Reading]),
+  );
+  await session.update(readings).set(Object.fromEntries(changedEntries)).where(eq(readings.id, reading.id));
 }

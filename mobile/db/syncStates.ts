@@ -1,9 +1,10 @@
 // Tracks which rows the server has. Among tombstones, only those of the last account are read or changed.
-import { and, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { findAccount } from './account';
 import { isInList } from './bulkSql';
 import type { Session } from './database';
-import { account, readings, tombstones, type SyncState } from './schema';
+import { isOwnTombstone } from './records';
+import { readings, tombstones, type SyncState } from './schema';
 
 /** The approximate size in JSON of a record's keys and short fields. */
 const RECORD_OVERHEAD_BYTES = 500;
@@ -28,8 +29,6 @@ export interface SyncSummary {
   pendingCount: number;
   rejectedReadings: RejectedReading[];
 }
-
-const isOwnTombstone = eq(tombstones.userId, sql`(select user_id from ${account})`);
 
 function isAwaitingPush(table: RecordTable): SQL | undefined {
   return and(eq(table.syncState, 'pending'), isNull(table.rejectionReason));
@@ -59,14 +58,8 @@ export async function listPendingRecords(session: Session): Promise<PendingRecor
 }
 
 export async function countPendingRecords(session: Session): Promise<number> {
-  const [{ readingCount }] = await session
-    .select({ readingCount: count() })
-    .from(readings)
-    .where(isAwaitingPush(readings));
-  const [{ tombstoneCount }] = await session
-    .select({ tombstoneCount: count() })
-    .from(tombstones)
-    .where(and(isOwnTombstone, isAwaitingPush(tombstones)));
+  const readingCount = await session.$count(readings, isAwaitingPush(readings));
+  const tombstoneCount = await session.$count(tombstones, and(isOwnTombstone, isAwaitingPush(tombstones)));
   return readingCount + tombstoneCount;
 }
 

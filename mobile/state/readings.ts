@@ -1,19 +1,20 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { countReadings } from '@/db/readingSummaries';
-import { deleteReading, finalizeDraft, finalizeExpiredDrafts, saveReading } from '@/db/readingWrites';
+import {
+  deleteReading,
+  finalizeDraft,
+  finalizeExpiredDrafts,
+  updateReading,
+  type ReadingUpdate,
+} from '@/db/readingWrites';
 import { findReading, writeRecords } from '@/db/records';
-import { applyEdit, createReading, type NewReading, type ReadingChanges } from '@/domain/editing';
+import { createReading, type NewReading } from '@/domain/editing';
 import type { Reading } from '@/domain/reading';
 import { sanitizeText } from '@/domain/text';
 import { useAppStateListener } from './appState';
 import { createVersionEntry, JOURNAL_KEY, useJournalMutation } from './journal';
 import { useServices } from './services';
-
-interface ReadingUpdate {
-  reading: Reading;
-  changes: ReadingChanges;
-}
 
 export function useReadingQuery(readingId: string): UseQueryResult<Reading | null> {
   const { database } = useServices();
@@ -45,11 +46,10 @@ export function useCreateReading(): UseMutationResult<Reading, Error, NewReading
   });
 }
 
-/** Applies `changes` to the copy of the reading that the user saw, and merges the result with the stored row. */
-export function useUpdateReading(): UseMutationResult<unknown, Error, ReadingUpdate> {
+export function useUpdateReading(): UseMutationResult<void, Error, ReadingUpdate> {
   const { clock, randomSource } = useServices();
-  return useJournalMutation((session, { reading, changes }: ReadingUpdate) =>
-    saveReading(session, applyEdit(reading, changes, createVersionEntry(randomSource), clock.getNow())),
+  return useJournalMutation((session, update: ReadingUpdate) =>
+    updateReading(session, update, createVersionEntry(randomSource), clock.getNow()),
   );
 }
 

@@ -1,11 +1,11 @@
 import { requestCode } from '@/api/account';
 import { importBackup } from '@/db/backupImport';
 import { deleteAllData } from '@/db/bulkDeletion';
-import { deleteReading, saveReading } from '@/db/readingWrites';
+import { deleteReading, updateReading } from '@/db/readingWrites';
 import { findReading } from '@/db/records';
 import { loadSyncSummary } from '@/db/syncStates';
 import type { ImportMode } from '@/domain/backupMerge';
-import { applyEdit, type ReadingChanges } from '@/domain/editing';
+import type { ReadingChanges } from '@/domain/editing';
 import type { Reading } from '@/domain/reading';
 import { buildBackup } from '@/export/backup';
 import { parseBackup } from '@/export/backupParser';
@@ -14,6 +14,7 @@ import type { Services } from '@/state/services';
 import { signIn, signOut, type SignOutMode } from '@/sync/accountActions';
 import { createAuthenticator } from '@/sync/authenticator';
 import { createSyncEngine } from '@/sync/syncEngine';
+import { ignoreProgress } from './backups';
 import { createPickedFile } from './fakeFiles';
 import { TEST_EMAIL } from './fakeServer';
 import { createFakeServices } from './fakeServices';
@@ -21,8 +22,6 @@ import { listStoredReadings, storeRecords } from './readings';
 import type { TestServer } from './testServers';
 
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
-
-const ignoreProgress = () => undefined;
 
 /** The app without its screens: its real database, sync and import code. It syncs only when told to. */
 export async function createTestDevice(server: TestServer, overrides: Partial<Services> = {}) {
@@ -58,7 +57,7 @@ export async function createTestDevice(server: TestServer, overrides: Partial<Se
     editReading: (readingId: string, changes: ReadingChanges) =>
       database.runTransaction(async (session) => {
         const reading = (await findReading(session, readingId))!;
-        await saveReading(session, applyEdit(reading, changes, createVersionEntry(randomSource), clock.getNow()));
+        await updateReading(session, { reading, changes }, createVersionEntry(randomSource), clock.getNow());
       }),
     deleteReading: (readingId: string) =>
       database.runTransaction((session) => deleteReading(session, readingId, clock.getNow())),
