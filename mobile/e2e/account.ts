@@ -8,7 +8,7 @@ import { test as previewTest, expect } from './fixtures';
 let apiServer: ApiServer | undefined;
 
 /** Runs the real API and its database for as long as the worker lives. */
-export const test = previewTest.extend<object, { apiServer: ApiServer }>({
+export const test = previewTest.extend<{ secondPage: Page }, { apiServer: ApiServer }>({
   apiServer: [
     // Playwright reads a fixture's dependencies from this pattern.
     // eslint-disable-next-line no-empty-pattern
@@ -19,6 +19,13 @@ export const test = previewTest.extend<object, { apiServer: ApiServer }>({
     },
     { scope: 'worker', auto: true },
   ],
+
+  /** Another device: a browser context with its own storage. */
+  async secondPage({ browser }, provideFixture) {
+    const context = await browser.newContext();
+    await provideFixture(await context.newPage());
+    await context.close();
+  },
 });
 
 export { expect };

@@ -99,6 +99,14 @@ test('the PDF prints a long note literally, and adds no blank page', async ({ pa
   expect((await printPdf(documentPage)).match(/\/Type \/Page\b/g)).toHaveLength(5);
 });
 
+test('the PDF allows no page break inside a pair of figures', async ({ page }) => {
+  await enterTwoReadings(page);
+
+  const documentPage = await openPdfDocument(page);
+
+  await expect(documentPage.locator(':has(> figure)').first()).toHaveCSS('break-inside', 'avoid');
+});
+
 test('the PDF takes every glyph from the app’s own typefaces', async ({ page }) => {
   await page.goto('/?sample=1');
 

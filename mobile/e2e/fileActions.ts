@@ -27,7 +27,7 @@ export async function mergeBackup(page: Page, text: string) {
   await getButton(page, /^Import database/).click();
   await pickBackup(page, text);
   await getButton(page, 'Merge into my journal').click();
-  await getButton(page, 'Open the diary').click();
+  await getButton(page, 'Open the Diary').click();
 }
 
 /** Goes from Settings through Delete all data, and ends on the empty Diary. */

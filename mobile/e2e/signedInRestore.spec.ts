@@ -2,9 +2,8 @@ import { createEmail, expect, openConnectedApp, signIn, test } from './account';
 import { enterReading, getButton, getVisibleText, openFromSidebar } from './actions';
 import { deleteAllData, exportBackup, mergeBackup } from './fileActions';
 
-test('signed in, Delete all data and the restore after it both reach a second device', async ({ page, browser }) => {
+test('signed in, Delete all data and the restore after it both reach a second device', async ({ page, secondPage }) => {
   const email = createEmail();
-  const secondPage = await browser.newPage();
   await openConnectedApp(page);
   await enterReading(page, { question: 'What stays?' });
   await getButton(page, 'Back').click();
@@ -23,5 +22,4 @@ test('signed in, Delete all data and the restore after it both reach a second de
 
   await expect(getButton(secondPage, /What stays/)).toBeVisible();
   await expect(getButton(page, /What stays/)).toBeVisible();
-  await secondPage.close();
 });

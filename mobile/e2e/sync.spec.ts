@@ -1,16 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { test as accountTest, createEmail, expect, openConnectedApp, signIn, waitUntilSynced } from './account';
+import { createEmail, expect, openConnectedApp, signIn, test, waitUntilSynced } from './account';
 import { enterReading, getButton, getTextbox, getVisibleText, openFromSidebar } from './actions';
-
-const test = accountTest.extend<{ secondPage: Page }>({
-  /** Another device: a browser context with its own storage. */
-  async secondPage({ browser }, provideFixture) {
-    const context = await browser.newContext();
-    await provideFixture(await context.newPage());
-    await context.close();
-  },
-});
+import { downloadText } from './fileActions';
 
 const QUESTION = 'How do I pace the move?';
 
@@ -100,9 +91,7 @@ test('the cloud copy is a backup of the synced readings', async ({ page }) => {
   await openFromSidebar(page, 'Account');
   await getButton(page, 'Delete account').click();
 
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Download cloud copy').click();
+  const backupText = await downloadText(page, () => getButton(page, 'Download cloud copy').click());
 
-  const backup = JSON.parse(await readFile(await (await downloadEvent).path(), 'utf8'));
-  expect(backup).toMatchObject({ format: 'sixfold-backup', readings: [{ question: QUESTION }] });
+  expect(JSON.parse(backupText)).toMatchObject({ format: 'sixfold-backup', readings: [{ question: QUESTION }] });
 });

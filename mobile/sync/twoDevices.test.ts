@@ -1,7 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import type { Reading } from '@/domain/reading';
 import { buildReading } from '@/test/readings';
 import { createSyncedDevice, type TestDevice } from '@/test/testDevice';
 import { describeEachServer } from '@/test/testServers';
+
+const OPTIONAL_FIELDS = {
+  method: 'app_yarrow',
+  utcOffsetMinutes: 345,
+  reviewDate: '2027-02-09',
+  parentReadingId: 'parent',
+  interpretations: (['custom', 'followups'] as const).map((kind) => ({
+    id: kind,
+    readingId: 'first',
+    kind,
+    text: 'First line.\nSecond line.',
+    lines: [7, 7, 9, 8, 7, 8],
+    createdAt: '2027-01-09T14:00:00.000Z',
+  })),
+} satisfies Partial<Reading>;
 
 async function syncInOrder(...devices: TestDevice[]) {
   for (const device of devices) await device.syncJournal();
@@ -30,6 +46,38 @@ describeEachServer((server) => {
     const expectedReadings = [{ notes: 'One box a day.', outcome: 'It went well.' }];
     expect(await phone.listReadings()).toMatchObject(expectedReadings);
     expect(await tablet.listReadings()).toMatchObject(expectedReadings);
+  });
+
+  test('keeps a question corrected on one device after a later note on the other', async () => {
+    const { phone, tablet } = await createDevices();
+    await phone.editReading('first', { question: 'Corrected?' });
+    setClock(tablet, '10:00');
+    await tablet.editReading('first', { notes: 'One box a day.' });
+
+    await syncInOrder(phone, tablet, phone);
+
+    const expectedReadings = [{ question: 'Corrected?', notes: 'One box a day.' }];
+    expect(await phone.listReadings()).toMatchObject(expectedReadings);
+    expect(await tablet.listReadings()).toMatchObject(expectedReadings);
+  });
+
+  test('delivers the yarrow method, offset, review date, parent and interpretations', async () => {
+    const { tablet } = await createDevices([buildReading({ id: 'first', ...OPTIONAL_FIELDS })]);
+
+    expect(await tablet.listReadings()).toMatchObject([OPTIONAL_FIELDS]);
+  });
+
+  test('restores those fields on every device from a backup', async () => {
+    const { phone, tablet } = await createDevices([buildReading({ id: 'first', ...OPTIONAL_FIELDS })]);
+    const backupText = await tablet.exportBackup();
+    await tablet.deleteAllData();
+    await syncInOrder(tablet, phone);
+
+    await tablet.importBackup(backupText, 'merge');
+    await syncInOrder(tablet, phone);
+
+    expect(await phone.listReadings()).toMatchObject([OPTIONAL_FIELDS]);
+    expect(await tablet.listReadings()).toMatchObject([OPTIONAL_FIELDS]);
   });
 
   test.each([
@@ -89,6 +137,15 @@ describeEachServer((server) => {
     expect(await tablet.listReadings()).toMatchObject([
       { notes: 'One box a day.', interpretations: [{ text: 'Wait.' }] },
     ]);
+  });
+
+  test('pulls timestamps ending in .000Z and .120Z as the same strings', async () => {
+    const timestamps = { createdAt: '2027-01-09T07:12:00.000Z', updatedAt: '2027-01-09T07:15:03.120Z' };
+    const { tablet } = await createDevices([buildReading(timestamps)]);
+
+    const page = await tablet.authenticator.sendRequest((client) => client.GET('/sync/pull'));
+
+    expect(page).toMatchObject({ readings: [timestamps] });
   });
 
   test('transfers nothing in the sync after timestamps ending in .000Z and .120Z', async () => {
