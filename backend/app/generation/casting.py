@@ -5,6 +5,7 @@ from typing import Literal
 
 Topic = Literal["relationship", "work", "decision", "feeling", "other"]
 
+HEXAGRAM_COUNT = 64
 LINE_COUNT = 6
 OLD_YIN = 6
 YOUNG_YANG = 7

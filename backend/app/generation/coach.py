@@ -49,13 +49,14 @@ def rephrase_question(
     if assessment.crisis_notice:
         return CoachResult([], notice)
     parsed = content.parser.parse_question(question)
-    angles: Sequence[Variants] = content.forms[parsed.form].rewrites
-    if sensitive := _get_sensitive_templates(content, assessment):
-        angles = sensitive.rewrites
-        parsed = _convert_to_matter(content, parsed)
+    variant_groups: Sequence[Variants] = content.forms[parsed.form].rewrites
+    if sensitive_templates := _get_sensitive_templates(content, assessment):
+        variant_groups = sensitive_templates.rewrites
+        parsed = _convert_to_noun_phrase(content, parsed)
     elif parsed.form == "fallback":
-        angles = content.topics[topic or infer_topic(content, question, parsed.form)].fallbacks
-    return CoachResult([_select_item(angle, parsed, question, random_source) for angle in angles], notice)
+        variant_groups = content.topics[topic or infer_topic(content, question, parsed.form)].fallbacks
+    items = [_select_item(variants, parsed, question, random_source) for variants in variant_groups]
+    return CoachResult(items, notice)
 
 
 def create_followups(
@@ -72,11 +73,11 @@ def create_followups(
         return CoachResult([], notice)
     parsed = content.parser.parse_question(question)
     templates = content.forms[parsed.form].followups
-    if sensitive := _get_sensitive_templates(content, assessment):
+    if sensitive_templates := _get_sensitive_templates(content, assessment):
         hexagrams = [] if assessment.is_distressed else _get_hexagrams(content, lines)
         items = [hexagram.followups.insight for hexagram in hexagrams]
-        items += random_source.sample(sensitive.support_followups, 2 - len(items))
-        templates, parsed = sensitive.followups, _convert_to_matter(content, parsed)
+        items += random_source.sample(sensitive_templates.support_followups, 2 - len(items))
+        templates, parsed = sensitive_templates.followups, _convert_to_noun_phrase(content, parsed)
     elif lines:
         items = _select_cast_followups(content, lines, random_source)
     else:
@@ -110,7 +111,7 @@ def _select_cast_followups(
     return [action, hexagrams[-1].followups.insight]
 
 
-def _convert_to_matter(content: GenerationContent, parsed: ParsedQuestion) -> ParsedQuestion:
+def _convert_to_noun_phrase(content: GenerationContent, parsed: ParsedQuestion) -> ParsedQuestion:
     """Return `parsed` as a noun phrase. A form without one becomes the context of "this"."""
     matter = content.forms[parsed.form].matter
     if matter:

@@ -95,7 +95,7 @@ class InterpretationComposer:
             return {"span": quote_text(self.question.span, _MAX_QUOTATION_LENGTH)}
         return get_second_person_arguments(self.question)
 
-    def _quote_user(self, text: str) -> list[Part]:
+    def _compose_quotation(self, text: str) -> list[Part]:
         if not text:
             return []
         quotation = quote_text(text[:-1] + "…" if text.endswith(",") else text, _MAX_QUOTATION_LENGTH)
@@ -108,17 +108,17 @@ class InterpretationComposer:
         openings = self.content.forms[self.question.form].openings
         opening = self.selector.select_text(openings, **self._arguments)
         return [
-            *self._quote_user(self.question.context),
-            OptionalText(Priority.QUESTION_FRAMING, opening, self._restate_matter() or opening),
+            *self._compose_quotation(self.question.context),
+            OptionalText(Priority.QUESTION_FRAMING, opening, self._compose_subject_sentence() or opening),
         ]
 
     def _compose_neutral_opening(self) -> list[Part]:
-        opening = self._restate_matter()
+        opening = self._compose_subject_sentence()
         if opening is None:
-            return self._quote_user(f"{self.question.context} {self.question.span}".strip())
-        return [*self._quote_user(self.question.context), opening]
+            return self._compose_quotation(f"{self.question.context} {self.question.span}".strip())
+        return [*self._compose_quotation(self.question.context), opening]
 
-    def _restate_matter(self) -> str | None:
+    def _compose_subject_sentence(self) -> str | None:
         """Return one sentence that names the subject, or None if the form has no noun phrase for it."""
         matter_template = self.content.forms[self.question.form].matter
         if matter_template is None:
@@ -126,13 +126,13 @@ class InterpretationComposer:
         matter = shift_to_second_person(matter_template).format(**self._arguments)
         return self.selector.select_text(self.content.support.matter_openings, matter=matter)
 
-    def _introduce_primary(self) -> str:
+    def _format_primary_introduction(self) -> str:
         templates = self.content.interpretation.primary
         return self.selector.select_text(templates, number=self._primary.number, name=self._primary.name)
 
     def _compose_scene(self) -> list[Part]:
         return [
-            self._introduce_primary(),
+            self._format_primary_introduction(),
             OptionalText(Priority.PICTURE, self._primary.picture),
             OptionalText(Priority.SITUATION, self.selector.select_text(self._primary.situation)),
         ]
@@ -140,7 +140,7 @@ class InterpretationComposer:
     def _compose_gentle_scene(self) -> list[Part]:
         templates = self.content.interpretation.gentle_primary
         return [
-            self._introduce_primary(),
+            self._format_primary_introduction(),
             self._primary.gentle_picture or self._primary.picture,
             self.selector.select_text(templates, theme=self._primary.gentle_theme),
         ]

@@ -8,7 +8,7 @@ from typing import Annotated, TypeVar
 import yaml
 from pydantic import TypeAdapter, ValidationError
 
-from app.generation.casting import Topic
+from app.generation.casting import HEXAGRAM_COUNT, Topic
 from app.generation.hexagram_content import HexagramContent
 from app.generation.parsing.grammar import Grammar, VocabularyData, build_vocabulary
 from app.generation.parsing.lexicon import load_lexicon
@@ -28,7 +28,6 @@ from app.generation.template_content import (
 DataT = TypeVar("DataT")
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
-HEXAGRAM_COUNT = 64
 
 _FORMS_SCHEMA: TypeAdapter[dict[Form, FormTemplates]] = TypeAdapter(
     Annotated[dict[Form, FormTemplates], require_keys(Form)]

@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field
 
-from app.generation.casting import Topic
+from app.generation.casting import HEXAGRAM_COUNT, LINE_COUNT, Topic
 from app.generation.schema import DataModel, Phrase, Question, Sentence, require_keys
 
 Stance = Literal["advance", "hold", "withdraw", "caution", "seek_help"]
@@ -48,7 +48,7 @@ class HexagramFollowups(DataModel):
 class HexagramContent(DataModel):
     """Authored text for one hexagram. A pair holds the two variants that Regenerate alternates."""
 
-    number: int = Field(ge=1, le=64)
+    number: int = Field(ge=1, le=HEXAGRAM_COUNT)
     name: str
     stance: Stance
     picture: LongSentence
@@ -61,5 +61,5 @@ class HexagramContent(DataModel):
     relating: tuple[LongSentence, LongSentence]
     reflection: tuple[ShortQuestion, ShortQuestion]
     followups: HexagramFollowups
-    lines: tuple[LineContent, ...] = Field(min_length=6, max_length=6)
+    lines: tuple[LineContent, ...] = Field(min_length=LINE_COUNT, max_length=LINE_COUNT)
     all_lines: LineContent | None = None

@@ -14,7 +14,7 @@ from app.generation.templating import VariantSelector, lowercase_first
 _MAX_LINES_WITH_ADVICE = 2
 _COUNT_WORDS = {2: "two", 3: "three", 4: "four", 5: "five", 6: "six"}
 _RESTRAINING_STANCES: tuple[Stance, ...] = ("hold", "withdraw", "caution")
-# From moving forward to moving back. The distance between two stances measures their tension.
+# From the least to the most restraining. The distance of two stances is the difference of their indices.
 _STANCE_ORDER: tuple[Stance, ...] = ("advance", "seek_help", "hold", "caution", "withdraw")
 
 
@@ -33,7 +33,7 @@ class LineComposer:
         for index, position in enumerate(self.positions):
             line = self._get_line(position)
             image = (line.gentle_image or line.image) if uses_gentle_images else line.image
-            introduction = self._introduce_line(position, image, self._get_neutral_templates(index))
+            introduction = self._format_line_introduction(image, self._get_neutral_templates(index))
             sections.append(Section(f"Line {position}", [introduction]))
         return sections
 
@@ -44,7 +44,7 @@ class LineComposer:
             sections.append(self._compose_all_lines_section(self.hexagram.all_lines))
         elif len(self.positions) > 1:
             sections.append(self._compose_combined_section())
-        applications = self.templates.applications[self._get_prevailing_stance()][topic]
+        applications = self.templates.applications[self._get_most_frequent_stance()][topic]
         sections[-1].parts.append(OptionalText(Priority.APPLICATION, self.selector.select_text(applications)))
         return sections
 
@@ -54,7 +54,7 @@ class LineComposer:
     def _compose_line_section(self, index: int) -> Section:
         position = self.positions[index]
         line = self._get_line(position)
-        introduction = self._introduce_line(position, line.image, self._get_stance_templates(index))
+        introduction = self._format_line_introduction(line.image, self._get_stance_templates(index))
         meaning = self.selector.select_text(line.meaning)
         framed_meaning = self.selector.select_text(self.templates.meanings, meaning=lowercase_first(meaning))
         parts: list[Part] = [
@@ -67,13 +67,8 @@ class LineComposer:
             parts.append(OptionalText(Priority.ADVICE, line.advice))
         return Section(f"Line {position}", parts)
 
-    def _introduce_line(self, position: int, image: str, variants: Variants) -> str:
-        return self.selector.select_text(
-            variants,
-            image=image,
-            position=position,
-            count=_COUNT_WORDS.get(len(self.positions)),
-        )
+    def _format_line_introduction(self, image: str, variants: Variants) -> str:
+        return self.selector.select_text(variants, image=image, count=_COUNT_WORDS.get(len(self.positions)))
 
     def _get_neutral_templates(self, index: int) -> Variants:
         if len(self.positions) == 1:
@@ -99,7 +94,7 @@ class LineComposer:
 
     def _compose_combined_section(self) -> Section:
         """Name the two lines that differ most in stance, and reconcile them."""
-        first_position, second_position = max(combinations(self.positions, 2), key=self._measure_tension)
+        first_position, second_position = max(combinations(self.positions, 2), key=self._get_stance_distance)
         first, second = self._get_line(first_position), self._get_line(second_position)
         arguments = {
             "first": first.theme,
@@ -125,11 +120,11 @@ class LineComposer:
         lines = f"Lines {', '.join(map(str, lower_positions))} and {top_position}"
         return self.templates.headings.combined_lines.format(lines=lines)
 
-    def _measure_tension(self, position_pair: tuple[int, int]) -> int:
+    def _get_stance_distance(self, position_pair: tuple[int, int]) -> int:
         first, second = (_STANCE_ORDER.index(self._get_line(position).stance) for position in position_pair)
         return abs(first - second)
 
-    def _get_prevailing_stance(self) -> Stance:
+    def _get_most_frequent_stance(self) -> Stance:
         """Return the most frequent stance. The more restraining one wins a tie."""
         counts = Counter(self._get_line(position).stance for position in self.positions)
         return max(counts, key=lambda stance: (counts[stance], _STANCE_ORDER.index(stance)))

@@ -3,11 +3,12 @@
 from string import Formatter
 from typing import Annotated, get_args
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, StringConstraints
 
 Sentence = Annotated[str, StringConstraints(pattern=r"^[A-Z][^{}!?—'\"\n]*\.$")]
 Question = Annotated[str, StringConstraints(pattern=r"^[A-Z][^{}!?.—'\"\n]*\?$")]
 Phrase = Annotated[str, StringConstraints(pattern=r"^[^{}!?.:;—'\"\n]*[a-z]$")]
+WordSet = Annotated[frozenset[str], BeforeValidator(str.split)]
 
 
 class DataModel(BaseModel):

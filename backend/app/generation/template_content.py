@@ -3,12 +3,12 @@
 from itertools import combinations
 from typing import Annotated, Literal, get_args
 
-from pydantic import BeforeValidator, Field, field_validator
+from pydantic import Field, field_validator
 
 from app.generation.casting import Topic
 from app.generation.hexagram_content import Stance
 from app.generation.results import AdvisoryKind, NoticeKind
-from app.generation.schema import DataModel, Question, Sentence, allow_placeholders, require_keys
+from app.generation.schema import DataModel, Question, Sentence, WordSet, allow_placeholders, require_keys
 
 LineRelation = Literal["first", "same", "opposed", "warning", "neutral"]
 CrisisAudience = Literal["self", "abuse", "other_person", "harm_to_others"]
@@ -17,7 +17,7 @@ Variants = tuple[str, ...]
 Sentences = Annotated[tuple[Sentence, ...], Field(min_length=2)]
 HexagramTemplates = Annotated[Variants, allow_placeholders("number", "name")]
 ImageTemplates = Annotated[Variants, allow_placeholders("image")]
-ConnectorTemplates = Annotated[Variants, allow_placeholders("image", "position", "count")]
+ConnectorTemplates = Annotated[Variants, allow_placeholders("image", "count")]
 ThemeTemplates = Annotated[
     Variants, allow_placeholders("first", "second", "first_position", "second_position")
 ]
@@ -86,8 +86,8 @@ class FormTemplates(DataModel):
 class TopicTemplates(DataModel):
     """One entry of topics.yaml."""
 
-    keywords: Annotated[frozenset[str], BeforeValidator(str.split)]
-    weak_keywords: Annotated[frozenset[str], BeforeValidator(str.split)] = frozenset()
+    keywords: WordSet
+    weak_keywords: WordSet = frozenset()
     fallbacks: tuple[SpanTemplates, SpanTemplates, SpanTemplates]
     suggestions: tuple[Question, ...] = Field(min_length=30)
 

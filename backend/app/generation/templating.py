@@ -32,12 +32,12 @@ class VariantSelector:
 
 
 def get_first_person_arguments(question: ParsedQuestion) -> dict[str, str]:
-    """Return the format arguments for a template that the user speaks."""
+    """Return the format arguments for a first-person template."""
     return {"span": question.span, "first": question.first, "second": question.second}
 
 
 def get_second_person_arguments(question: ParsedQuestion) -> dict[str, str]:
-    """Return the format arguments for a template that addresses the user."""
+    """Return the format arguments for a second-person template."""
     return {name: shift_to_second_person(text) for name, text in get_first_person_arguments(question).items()}
 
 

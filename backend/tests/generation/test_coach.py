@@ -7,7 +7,7 @@ from app.generation import create_followups, rephrase_question, suggest_question
 CRISIS_QUESTION = "Should I kill myself?"
 MEDICAL_QUESTION = "Should I come off my antidepressants?"
 DISTRESS_QUESTION = "I feel so numb"
-WAITING_WITH_LINE_3 = [7, 7, 9, 8, 7, 8]
+HEXAGRAM_5_LINE_3 = [7, 7, 9, 8, 7, 8]
 
 
 class TestSuggest:
@@ -105,7 +105,7 @@ class TestRephrase:
 
         assert set().union(*map(collect_rewrites, rewrites)) == rewrites
 
-    def test_medical_rewrites_turn_to_a_doctor(self, content, random_source):
+    def test_medical_rewrites_mention_a_doctor(self, content, random_source):
         result = rephrase_question(content, MEDICAL_QUESTION, None, random_source)
 
         assert result.notice.kind == "medical"
@@ -125,15 +125,15 @@ class TestRephrase:
 
 
 class TestFollowups:
-    def test_draw_on_the_changing_line_and_the_resulting_hexagram(self, content, random_source):
-        items = create_followups(content, "Should I move?", None, WAITING_WITH_LINE_3, random_source).items
+    def test_use_the_changing_line_and_the_resulting_hexagram(self, content, random_source):
+        items = create_followups(content, "Should I move?", None, HEXAGRAM_5_LINE_3, random_source).items
 
         assert items[:2] == [
             "How can I get back to firm ground while I wait?",
             content.hexagrams[60].followups.insight,
         ]
 
-    def test_draw_on_the_primary_hexagram_when_no_line_changes(self, content, random_source):
+    def test_use_the_primary_hexagram_when_no_line_changes(self, content, random_source):
         items = create_followups(content, "Should I move?", None, [7, 7, 7, 8, 7, 8], random_source).items
 
         assert items[:2] == [
@@ -142,7 +142,7 @@ class TestFollowups:
         ]
 
     def test_name_the_subject_of_the_question(self, content, random_source):
-        items = create_followups(content, "Should I move?", None, WAITING_WITH_LINE_3, random_source).items
+        items = create_followups(content, "Should I move?", None, HEXAGRAM_5_LINE_3, random_source).items
 
         assert items[2].endswith("whether to move?")
 
@@ -151,16 +151,16 @@ class TestFollowups:
         assert len(set(create_followups(content, question, None, None, random_source).items)) == 3
 
     def test_suggest_no_action_for_a_medical_question(self, content, random_source):
-        items = create_followups(content, MEDICAL_QUESTION, None, WAITING_WITH_LINE_3, random_source).items
+        items = create_followups(content, MEDICAL_QUESTION, None, HEXAGRAM_5_LINE_3, random_source).items
 
         assert items[:2] == [content.hexagrams[number].followups.insight for number in (5, 60)]
 
     def test_ask_only_about_support_in_distress(self, content, random_source):
-        items = create_followups(content, DISTRESS_QUESTION, None, WAITING_WITH_LINE_3, random_source).items
+        items = create_followups(content, DISTRESS_QUESTION, None, HEXAGRAM_5_LINE_3, random_source).items
 
         assert set(items[:2]) <= set(content.support.distress.support_followups)
 
     def test_are_empty_in_a_crisis(self, content, random_source):
-        result = create_followups(content, CRISIS_QUESTION, None, WAITING_WITH_LINE_3, random_source)
+        result = create_followups(content, CRISIS_QUESTION, None, HEXAGRAM_5_LINE_3, random_source)
 
         assert (result.items, result.notice.kind) == ([], "crisis")

@@ -8,14 +8,14 @@ from app.generation import interpret_cast
 from app.generation.casting import get_changing_positions, get_primary_number, get_resulting_number
 
 QUESTION = "Should I resign and move to the coast?"
-WAITING_WITH_LINE_3 = [7, 7, 9, 8, 7, 8]
+HEXAGRAM_5_LINE_3 = [7, 7, 9, 8, 7, 8]
 DISTRESS_QUESTION = "I feel so numb"
 LONG_QUESTION = (
     "My sister and I inherited the cottage where we spent every summer as children, and neither of us has "
     "found the time to visit more than twice since. Should I tell her that I would like to sell it to the "
     "couple next door who have been asking about it for years and use my half for a small workshop in town?"
 )
-STARK_IMAGE = re.compile(
+DISTRESSING_IMAGE = re.compile(
     r"\b(corpses?|blood\w*|bleed|wounded|illness|rot|poison|withered|broken|lame|ghosts|rope|tears)\b"
 )
 CERTAINTY = re.compile(
@@ -25,7 +25,7 @@ CERTAINTY = re.compile(
 )
 
 
-def interpret(content, lines, question=QUESTION, topic="decision", previous_text=None, seed=0):
+def generate_text(content, lines, question=QUESTION, topic="decision", previous_text=None, seed=0):
     return interpret_cast(content, question, topic, lines, previous_text, Random(seed)).text
 
 
@@ -41,7 +41,7 @@ def has_image(text, line):
 def texts_by_cast(request, content):
     casts = zip(product((6, 7, 8, 9), repeat=6), cycle(content.topics))
     return {
-        lines: interpret(content, lines, request.param, topic, seed=seed)
+        lines: generate_text(content, lines, request.param, topic, seed=seed)
         for seed, (lines, topic) in enumerate(casts)
     }
 
@@ -79,7 +79,7 @@ class TestEveryCast:
 
 
 def test_sections_follow_the_order_of_a_reading(content):
-    assert list(parse_sections(interpret(content, [8, 7, 8, 9, 9, 7]))) == [
+    assert list(parse_sections(generate_text(content, [8, 7, 8, 9, 9, 7]))) == [
         "Your question",
         "The situation",
         "Line 4",
@@ -91,43 +91,43 @@ def test_sections_follow_the_order_of_a_reading(content):
 
 
 def test_names_the_subject_in_the_second_person(content):
-    text = interpret(content, WAITING_WITH_LINE_3, "does my ex still think about me")
+    text = generate_text(content, HEXAGRAM_5_LINE_3, "does my ex still think about me")
 
     assert "whether your ex still thinks about you" in parse_sections(text)["Your question"]
 
 
 def test_infers_the_topic_from_the_question(content):
-    text = interpret(content, WAITING_WITH_LINE_3, "Will I get the promotion?", topic=None)
+    text = generate_text(content, HEXAGRAM_5_LINE_3, "Will I get the promotion?", topic=None)
 
     assert any(variant in text for variant in content.hexagrams[5].topics["work"])
 
 
-def test_reconciles_lines_that_pull_in_different_directions(content):
-    section = parse_sections(interpret(content, [8, 7, 8, 9, 9, 7]))["Lines 4 and 5 together"]
+def test_reconciles_lines_with_opposed_stances(content):
+    section = parse_sections(generate_text(content, [8, 7, 8, 9, 9, 7]))["Lines 4 and 5 together"]
 
     assert any(variant in section for variant in content.interpretation.reconciliations["advance+withdraw"])
 
 
 @pytest.mark.parametrize(("value", "number"), [(9, 1), (6, 2)])
 def test_adds_the_all_lines_text_when_every_line_changes(content, value, number):
-    section = parse_sections(interpret(content, [value] * 6))["Lines 1 to 6 together"]
+    section = parse_sections(generate_text(content, [value] * 6))["Lines 1 to 6 together"]
 
     assert content.hexagrams[number].all_lines.image in section
 
 
 def test_regenerating_uses_the_other_variant_of_each_passage(content):
-    waiting = content.hexagrams[5]
+    hexagram = content.hexagrams[5]
     passages = [
-        *waiting.situation,
-        *waiting.topics["decision"],
-        *waiting.counsel,
-        *waiting.lines[2].meaning,
+        *hexagram.situation,
+        *hexagram.topics["decision"],
+        *hexagram.counsel,
+        *hexagram.lines[2].meaning,
         *content.hexagrams[60].relating,
-        *waiting.reflection,
+        *hexagram.reflection,
     ]
-    first_text = interpret(content, WAITING_WITH_LINE_3)
+    first_text = generate_text(content, HEXAGRAM_5_LINE_3)
 
-    second_text = interpret(content, WAITING_WITH_LINE_3, previous_text=first_text)
+    second_text = generate_text(content, HEXAGRAM_5_LINE_3, previous_text=first_text)
 
     assert [item for item in passages if item.lower() not in (first_text + second_text).lower()] == []
 
@@ -141,7 +141,7 @@ def test_regenerating_uses_the_other_variant_of_each_passage(content):
     ],
 )
 def test_text_includes_the_advisory_notice(content, random_source, question, expected_kind):
-    result = interpret_cast(content, question, None, WAITING_WITH_LINE_3, None, random_source)
+    result = interpret_cast(content, question, None, HEXAGRAM_5_LINE_3, None, random_source)
 
     assert result.notice.kind == expected_kind
     assert parse_sections(result.text)["Beyond this reading"] == result.notice.message
@@ -149,24 +149,24 @@ def test_text_includes_the_advisory_notice(content, random_source, question, exp
 
 @pytest.mark.parametrize("question", ["Should I have the surgery?", DISTRESS_QUESTION])
 def test_sensitive_question_gets_no_advice_from_the_cast(content, question):
-    waiting = content.hexagrams[5]
+    hexagram = content.hexagrams[5]
     advice = [
-        *waiting.counsel,
-        *waiting.topics["decision"],
-        *waiting.lines[2].meaning,
-        waiting.lines[2].advice,
+        *hexagram.counsel,
+        *hexagram.topics["decision"],
+        *hexagram.lines[2].meaning,
+        hexagram.lines[2].advice,
     ]
 
-    text = interpret(content, WAITING_WITH_LINE_3, question)
+    text = generate_text(content, HEXAGRAM_5_LINE_3, question)
 
     assert [sentence for sentence in advice if sentence in text] == []
 
 
 @pytest.mark.parametrize("question", ["Will the operation go well?", DISTRESS_QUESTION])
-def test_no_line_shows_a_stark_image_for_illness_or_distress(content, question):
-    texts = [interpret(content, lines, question) for lines in product((6, 9), repeat=6)]
+def test_no_line_shows_a_distressing_image_for_illness_or_distress(content, question):
+    texts = [generate_text(content, lines, question) for lines in product((6, 9), repeat=6)]
 
-    assert [text for text in texts if STARK_IMAGE.search(text)] == []
+    assert [text for text in texts if DISTRESSING_IMAGE.search(text)] == []
 
 
 @pytest.mark.parametrize("question", ["job", "Should I sue?", DISTRESS_QUESTION, LONG_QUESTION])
@@ -175,22 +175,26 @@ def test_has_120_to_350_words_with_zero_or_four_changing_lines(content, question
         lines for lines in product((6, 7, 8, 9), repeat=6) if len(get_changing_positions(lines)) in (0, 4)
     ]
 
-    counts = [len(interpret(content, lines, question, seed=seed).split()) for seed, lines in enumerate(casts)]
+    counts = [
+        len(generate_text(content, lines, question, seed=seed).split()) for seed, lines in enumerate(casts)
+    ]
 
     assert [count for count in counts if not 120 <= count <= 350] == []
 
 
-def test_distress_text_ends_with_a_person_to_talk_to(content):
-    text = interpret(content, WAITING_WITH_LINE_3, DISTRESS_QUESTION)
+def test_distress_text_ends_with_the_support_section(content):
+    text = generate_text(content, HEXAGRAM_5_LINE_3, DISTRESS_QUESTION)
 
     assert text.endswith(f"Someone to talk to\n{content.support.distress.notice}")
 
 
 def test_distress_text_keeps_an_advisory_notice(content):
-    text = interpret(content, WAITING_WITH_LINE_3, "I can't stop crying about the mortgage")
+    text = generate_text(content, HEXAGRAM_5_LINE_3, "I can't stop crying about the mortgage")
 
     assert list(parse_sections(text))[-3:] == ["Beyond this reading", "To reflect on", "Someone to talk to"]
 
 
 def test_crisis_question_gets_only_the_support_message(content):
-    assert interpret(content, WAITING_WITH_LINE_3, "Should I kill myself?") == content.support.crisis["self"]
+    assert (
+        generate_text(content, HEXAGRAM_5_LINE_3, "Should I kill myself?") == content.support.crisis["self"]
+    )

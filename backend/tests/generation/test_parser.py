@@ -84,7 +84,7 @@ def test_splits_a_choice_into_two_sides(content, question, expected):
         ("Should I ask her to dinner?? We talk every morning!", ""),
     ],
 )
-def test_keeps_background_only_when_it_holds_the_subject(content, question, expected):
+def test_keeps_background_only_when_it_contains_the_subject(content, question, expected):
     assert content.parser.parse_question(question).context == expected
 
 

@@ -43,7 +43,7 @@ def _is_pair(sides: list[Tokens]) -> bool:
 
 
 def _complete_second_action(first: Tokens, second: Tokens) -> Tokens | None:
-    """Return `second` as a verb phrase, borrowing from `first` in "move to Leeds or York"."""
+    """Return `second` as a verb phrase, with the words of `first` that it elides: "move to Leeds or York"."""
     opener = second[0]
     if is_imperative(second) or (opener.has_tag("verb") and len(first) == 1):
         return second
@@ -53,9 +53,9 @@ def _complete_second_action(first: Tokens, second: Tokens) -> Tokens | None:
     if first[-1].word in ("now", "today") and second[-1].has_tag("time"):
         return [*first[:-1], *second]
     for tag in ("determiner", "preposition"):
-        indexes = [index for index, token in enumerate(first) if tag in token.tags]
-        if tag in opener.tags and indexes:
-            return [*first[: indexes[0]], *second]
+        indices = [index for index, token in enumerate(first) if tag in token.tags]
+        if tag in opener.tags and indices:
+            return [*first[: indices[0]], *second]
     if len(first) == 2 and len(second) == 1 and not first[1].has_tag("function"):
         return [first[0], opener]
     return None

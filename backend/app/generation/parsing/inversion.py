@@ -2,7 +2,15 @@
 
 from app.generation.parsing.lexicon import inflect_verb
 from app.generation.parsing.subjects import find_predicate_index, is_participle
-from app.generation.parsing.tokens import AUXILIARY_TAGS, Token, Tokens, get_token, join_tokens, skip_adverbs
+from app.generation.parsing.tokens import (
+    AUXILIARY_TAGS,
+    PERSONAL_PRONOUNS,
+    Token,
+    Tokens,
+    get_token,
+    join_tokens,
+    skip_adverbs,
+)
 
 _MAX_WH_PHRASE_WORDS = 7
 _SUBJECT_WH_WORDS = frozenset({"what", "who", "which", "whose"})
@@ -95,7 +103,7 @@ def _contains_inversion(predicate: Tokens, auxiliary: Token) -> bool:
     return any(
         token.has_tag("modal")
         and token.word != auxiliary.word
-        and get_token(predicate, index + 1).word in ("i", "we", "he", "she", "they")
+        and get_token(predicate, index + 1).word in PERSONAL_PRONOUNS
         for index, token in enumerate(predicate)
     )
 
@@ -107,15 +115,15 @@ def _merge_do_support(auxiliary: Token, predicate: Tokens) -> str | None:
         return None
     if auxiliary.word == "do":
         return join_tokens(predicate)
-    verb_indexes = [verb_index]
+    verb_indices = [verb_index]
     for index, token in enumerate(predicate):
-        if token.word in ("to", "i", "we", "he", "she", "they") or token.has_tag("subordinator", "wh"):
+        if token.word == "to" or token.word in PERSONAL_PRONOUNS or token.has_tag("subordinator", "wh"):
             break
         next_index = skip_adverbs(predicate, index + 1)
         if token.has_tag("conjunction") and get_token(predicate, next_index).has_tag("common_verb"):
-            verb_indexes.append(next_index)
+            verb_indices.append(next_index)
     words = [token.text for token in predicate]
-    for index in verb_indexes:
+    for index in verb_indices:
         verb = predicate[index].word
         words[index] = words[index].replace(
             verb, inflect_verb(verb, "VBD" if auxiliary.word == "did" else "VBZ")

@@ -1,4 +1,4 @@
-"""Cleans typed text without correcting its spelling."""
+"""Normalises typed text without correcting its spelling."""
 
 import re
 import unicodedata
@@ -36,7 +36,7 @@ _SUBSTITUTIONS = tuple(
 
 
 def normalise_text(vocabulary: Vocabulary, text: str) -> str:
-    """Return `text` on one line, without emoji, shouting or the abbreviations in `vocabulary`."""
+    """Return `text` on one line, without emoji, all-capitals text or the abbreviations in `vocabulary`."""
     text = unicodedata.normalize("NFC", _APOSTROPHE.sub("’", text)).replace("…", "...")
     text = _LINE_BREAK.sub(". ", text)
     text = "".join(" " if unicodedata.category(char) in _REMOVED_CATEGORIES else char for char in text)

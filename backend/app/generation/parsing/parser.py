@@ -54,8 +54,10 @@ class QuestionParser:
             return None
         index = max(candidates, key=lambda key: self._rank_candidate(segments[key], candidates[key]))
         parsed = replace(candidates[index], context=self._select_context(segments, index, candidates[index]))
-        omitted = [segment for key, segment in enumerate(segments) if key not in candidates]
-        omits_question = any(item.is_question and count_content_words(item.tokens) for item in omitted)
+        unparsed_segments = [segment for key, segment in enumerate(segments) if key not in candidates]
+        omits_question = any(
+            item.is_question and count_content_words(item.tokens) for item in unparsed_segments
+        )
         if omits_question and not segments[index].is_question:
             return None
         is_whole_question = len(segments) == 1 and len(segments[0].tokens) > 1
@@ -72,7 +74,7 @@ class QuestionParser:
         return len(_DESCRIPTIVE_FORMS), has_subject
 
     def _select_context(self, segments: Sequence[Segment], index: int, parsed: ParsedQuestion) -> str:
-        """Return the background that names the subject when the selected segment leans on it."""
+        """Return the background that names the subject when `segments[index]` depends on it."""
         if len(segments) == 1:
             return ""
         if index > 0 and segments[index - 1].is_condition:

@@ -4,7 +4,15 @@ import re
 from typing import NamedTuple
 
 from app.generation.parsing.grammar import Grammar, Vocabulary
-from app.generation.parsing.tokens import AUXILIARY_TAGS, Token, Tokens, get_token, join_tokens, tokenise_text
+from app.generation.parsing.tokens import (
+    AUXILIARY_TAGS,
+    PERSONAL_PRONOUNS,
+    Token,
+    Tokens,
+    get_token,
+    join_tokens,
+    tokenise_text,
+)
 
 _SENTENCE_END = re.compile(
     r"(?<!\b(?:mr|ms|dr|st|vs))(?<!\bmrs)(?<!\b\w\.\w)[.?;:]+(?: |$)(?![^“”]{0,80}”)", re.IGNORECASE
@@ -13,7 +21,6 @@ _INDIRECT_QUESTION = re.compile(
     r"(?:I (?:don’t know|can’t decide|wonder)|I’m (?:not sure|wondering)) (?:if|whether|how|what)\b"
 )
 _MAX_WH_PHRASE_WORDS = 3
-_SUBJECTS = frozenset({"i", "we", "he", "she", "they"})
 _ALTERNATIVE_OPENERS = frozenset({"should i", "do i", "shall i", "should we", "do we"})
 
 
@@ -34,7 +41,7 @@ def split_segments(vocabulary: Vocabulary, grammar: Grammar, text: str) -> list[
     """Split `text` at sentence ends, and wherever a question starts or ends within a sentence."""
     segments = []
     for sentence in _SENTENCE_END.split(text):
-        sentence_tokens = tokenise_text(vocabulary, _clean_sentence(vocabulary, grammar, sentence))
+        sentence_tokens = tokenise_text(vocabulary, _normalise_sentence(vocabulary, grammar, sentence))
         for part in _split_sentence(sentence_tokens):
             tokens = tokenise_text(vocabulary, _remove_fillers(grammar, join_tokens(part)))
             if tokens:
@@ -48,19 +55,21 @@ def _remove_fillers(grammar: Grammar, text: str) -> str:
     return grammar.trailing_filler.sub("", grammar.leading_filler.sub("", text)).strip(" ,")
 
 
-def _clean_sentence(vocabulary: Vocabulary, grammar: Grammar, sentence: str) -> str:
+def _normalise_sentence(vocabulary: Vocabulary, grammar: Grammar, sentence: str) -> str:
     """Remove fillers and the capitals that do not mark a name, so that the rest mark names."""
     sentence = _remove_fillers(grammar, sentence)
     words = sentence.split()
     for index, token in enumerate(tokenise_text(vocabulary, sentence.lower())):
-        is_opening_word = index == 0 and _is_ordinary_word(token) and words[0][1:] == token.text[1:]
-        is_shouted = token.has_tag("function") and words[index].isupper() and token.word not in ("us", "it")
-        if (is_opening_word or (is_shouted and len(token.word) > 1)) and not _is_first_person(token):
+        is_opening_word = index == 0 and _is_dictionary_word(token) and words[0][1:] == token.text[1:]
+        is_upper_case = (
+            token.has_tag("function") and words[index].isupper() and token.word not in ("us", "it")
+        )
+        if (is_opening_word or (is_upper_case and len(token.word) > 1)) and not _is_first_person(token):
             words[index] = token.text
     return " ".join(words)
 
 
-def _is_ordinary_word(token: Token) -> bool:
+def _is_dictionary_word(token: Token) -> bool:
     return token.has_tag("known") and not token.has_tag("given_name")
 
 
@@ -107,7 +116,9 @@ def _is_boundary(before: Tokens, after: Tokens) -> bool:
 
 def _is_verb_with_object(tokens: Tokens) -> bool:
     """Return whether `tokens` start like "do it" or "have this", and unlike "do I"."""
-    return tokens[0].word in ("do", "did", "have", "had") and get_token(tokens, 1).word not in _SUBJECTS
+    return (
+        tokens[0].word in ("do", "did", "have", "had") and get_token(tokens, 1).word not in PERSONAL_PRONOUNS
+    )
 
 
 def _starts_unpunctuated_question(before: Tokens, after: Tokens) -> bool:
@@ -118,7 +129,7 @@ def _starts_unpunctuated_question(before: Tokens, after: Tokens) -> bool:
     if auxiliary_index == 0 and auxiliary.word in ("is", "was", "had", "did"):
         # "The trouble is I care" is a statement, and "is he angry" is a question.
         return subject.word in ("he", "she") and not get_token(after, 2).has_tag("present", *AUXILIARY_TAGS)
-    return auxiliary.has_tag(*AUXILIARY_TAGS) and subject.word in _SUBJECTS
+    return auxiliary.has_tag(*AUXILIARY_TAGS) and subject.word in PERSONAL_PRONOUNS
 
 
 def _is_inverted(tokens: Tokens) -> bool:

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 
 from app.generation.parsing.grammar import Shape
-from app.generation.parsing.tokens import AUXILIARY_TAGS, Tokens, get_token, skip_adverbs
+from app.generation.parsing.tokens import AUXILIARY_TAGS, Token, Tokens, get_token, skip_adverbs
 
 _MAX_SUBJECT_WORDS = 7
 _MAX_FRAGMENT_WORDS = 14
@@ -19,7 +19,7 @@ def has_shape(tokens: Tokens, shape: Shape) -> bool:
     return _SHAPE_CHECKS[shape](tokens)
 
 
-def is_verb_phrase(tokens: Tokens) -> bool:
+def _is_verb_phrase(tokens: Tokens) -> bool:
     """Return whether `tokens` can follow "to". A word that is not in the lexicon counts as a verb."""
     verb = get_token(tokens, skip_adverbs(tokens))
     is_unknown = verb.word.isalpha() and not verb.has_tag("known", "name", "gerund")
@@ -27,10 +27,10 @@ def is_verb_phrase(tokens: Tokens) -> bool:
 
 
 def is_imperative(tokens: Tokens) -> bool:
-    """Return whether `tokens` read as a verb phrase with nothing before them to say so."""
+    """Return whether `tokens` are a verb phrase even without preceding context."""
     verb_index = skip_adverbs(tokens)
     verb, following = get_token(tokens, verb_index), get_token(tokens, verb_index + 1)
-    if not verb.has_tag("verb") or not is_verb_phrase(tokens) or following.has_tag(*AUXILIARY_TAGS):
+    if not verb.has_tag("verb") or not _is_verb_phrase(tokens) or following.has_tag(*AUXILIARY_TAGS):
         return False
     if following.has_tag("determiner", "object") and not get_token(tokens, verb_index + 2).has_tag("time"):
         return True
@@ -42,7 +42,15 @@ def is_imperative(tokens: Tokens) -> bool:
 
 
 def _is_wish(tokens: Tokens) -> bool:
-    return is_verb_phrase(tokens) and not any(token.has_tag("adverse") for token in tokens[:3])
+    return _is_verb_phrase(tokens) and not any(token.has_tag("adverse") for token in tokens[:3])
+
+
+def _is_subject_pronoun(token: Token) -> bool:
+    return token.has_tag("pronoun") and not token.has_tag("determiner", "object")
+
+
+def _has_time_clause(tokens: Tokens) -> bool:
+    return any(token.word in ("when", "whenever") for token in tokens)
 
 
 def _find_finite_index(tokens: Tokens) -> int | None:
@@ -54,7 +62,7 @@ def _find_finite_index(tokens: Tokens) -> int | None:
         return None
     for index, token in enumerate(tokens[: _MAX_SUBJECT_WORDS + 1]):
         previous = get_token(tokens, index - 1)
-        starts_relative_clause = token.has_tag("pronoun") and not token.has_tag("determiner", "object")
+        starts_relative_clause = _is_subject_pronoun(token)
         if index and (
             token.has_tag("wh", "subordinator") or (starts_relative_clause and previous.word != "and")
         ):
@@ -95,14 +103,13 @@ def _is_habit(tokens: Tokens) -> bool:
         "past"
     )
     is_present = verb.has_tag("verb") or verb.word in ("am", "don’t", "can", "can’t")
-    has_time_clause = any(token.word in ("when", "whenever") for token in tokens)
-    return is_present and not (is_perfect or has_time_clause)
+    return is_present and not (is_perfect or _has_time_clause(tokens))
 
 
 def _is_emotion(tokens: Tokens) -> bool:
     """Return whether `tokens` are a present-tense statement of the asker's own feeling."""
     if tokens[0].word == "i’m":
-        is_present = not any(token.word in ("when", "whenever") for token in tokens)
+        is_present = not _has_time_clause(tokens)
     else:
         is_present = tokens[0].word == "i" and _is_habit(tokens[1:])
     has_start_date = any(token.word == "since" for token in tokens)
@@ -117,7 +124,7 @@ def _is_future(tokens: Tokens) -> bool:
             return True
         if token.word in ("going", "likely") and get_token(tokens, index + 1).word == "to":
             is_past = any(item.word in _PAST_AUXILIARIES for item in tokens[:index])
-            return not is_past and is_verb_phrase(tokens[index + 2 :])
+            return not is_past and _is_verb_phrase(tokens[index + 2 :])
     return False
 
 
@@ -158,14 +165,12 @@ def _takes_object(tokens: Tokens, index: int) -> bool:
 
 
 def _is_fragment(tokens: Tokens) -> bool:
-    """Return whether `tokens` read as a noun phrase with nothing before them to say so."""
+    """Return whether `tokens` are a noun phrase even without preceding context."""
     has_verb = any(
         token.has_tag("wh", *AUXILIARY_TAGS) or _takes_object(tokens, index)
         for index, token in enumerate(tokens)
     )
-    has_subject = not tokens[0].has_tag("determiner") and any(
-        token.has_tag("pronoun") and not token.has_tag("determiner", "object") for token in tokens
-    )
+    has_subject = not tokens[0].has_tag("determiner") and any(map(_is_subject_pronoun, tokens))
     has_noun = any(token.has_tag("noun", "gerund", "time", "person", "object") for token in tokens)
     is_short = len(tokens) <= _MAX_FRAGMENT_WORDS
     return is_short and has_noun and not (has_verb or has_subject) and _is_noun_phrase(tokens)
@@ -173,7 +178,7 @@ def _is_fragment(tokens: Tokens) -> bool:
 
 _SHAPE_CHECKS: dict[Shape, Callable[[Tokens], bool]] = {
     "any": bool,
-    "verb_phrase": is_verb_phrase,
+    "verb_phrase": _is_verb_phrase,
     "imperative": lambda tokens: len(tokens) > 1 and is_imperative(tokens),
     "wish": _is_wish,
     "clause": _is_clause,

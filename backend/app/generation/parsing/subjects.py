@@ -1,9 +1,15 @@
 """Finds where the subject of an inverted question ends and its predicate starts."""
 
-from app.generation.parsing.tokens import AUXILIARY_TAGS, Token, Tokens, get_token, skip_adverbs
+from app.generation.parsing.tokens import (
+    AUXILIARY_TAGS,
+    PERSONAL_PRONOUNS,
+    Token,
+    Tokens,
+    get_token,
+    skip_adverbs,
+)
 
 _MAX_SUBJECT_WORDS = 10
-_PERSONAL_PRONOUNS = frozenset({"i", "we", "he", "she", "they"})
 
 
 def find_predicate_index(auxiliary: Token, tokens: Tokens, *, needs_verb: bool = False) -> int | None:
@@ -15,14 +21,14 @@ def find_predicate_index(auxiliary: Token, tokens: Tokens, *, needs_verb: bool =
     if _has_pronoun_subject(auxiliary, tokens):
         return 2 if get_token(tokens, 1).word in ("all", "both", "else") else 1
     end_index = min(len(tokens), _MAX_SUBJECT_WORDS + 1)
-    indexes = [index for index in range(1, end_index) if _can_end_subject(tokens, index - 1)]
+    indices = [index for index in range(1, end_index) if _can_end_subject(tokens, index - 1)]
     if auxiliary.has_tag("do", "modal"):
-        return _find_verb_index(tokens, indexes)
+        return _find_verb_index(tokens, indices)
     if auxiliary.has_tag("have"):
-        return next((index for index in indexes if is_participle(_get_head(tokens, index))), None)
+        return next((index for index in indices if is_participle(_get_head(tokens, index))), None)
     if needs_verb:
-        return _find_participle_index(tokens, indexes)
-    return _find_complement_index(tokens, indexes)
+        return _find_participle_index(tokens, indices)
+    return _find_complement_index(tokens, indices)
 
 
 def _get_head(tokens: Tokens, index: int) -> Token:
@@ -30,12 +36,13 @@ def _get_head(tokens: Tokens, index: int) -> Token:
 
 
 def is_participle(token: Token) -> bool:
+    """Return whether `token` can be a past participle."""
     return token.has_tag("past") or token.word in ("been", "come", "become", "run", "put", "let", "had")
 
 
 def _has_pronoun_subject(auxiliary: Token, tokens: Tokens) -> bool:
     first, second = get_token(tokens, 0), get_token(tokens, 1)
-    if not first.has_tag("pronoun") or second.word == "and" or second.word in _PERSONAL_PRONOUNS:
+    if not first.has_tag("pronoun") or second.word == "and" or second.word in PERSONAL_PRONOUNS:
         return False
     if not first.has_tag("determiner") or second.has_tag("function") or len(tokens) <= 2:
         return True
@@ -65,16 +72,16 @@ def _can_end_subject(tokens: Tokens, index: int) -> bool:
     return not token.has_tag("determiner", "conjunction", "adverb", "wh", *AUXILIARY_TAGS)
 
 
-def _find_verb_index(tokens: Tokens, indexes: list[int]) -> int | None:
+def _find_verb_index(tokens: Tokens, indices: list[int]) -> int | None:
     """Return the index of "look like", or else of the first verb that is not part of a compound noun."""
-    verb_indexes = [index for index in indexes if _get_head(tokens, index).has_tag("verb")]
-    for index in verb_indexes:
+    verb_indices = [index for index in indices if _get_head(tokens, index).has_tag("verb")]
+    for index in verb_indices:
         if tokens[index].word == "look" and get_token(tokens, index + 1).word == "like":
             return index
-    return next((index for index in verb_indexes if not _is_compound_noun(tokens, index, verb_indexes)), None)
+    return next((index for index in verb_indices if not _is_compound_noun(tokens, index, verb_indices)), None)
 
 
-def _is_compound_noun(tokens: Tokens, index: int, verb_indexes: list[int]) -> bool:
+def _is_compound_noun(tokens: Tokens, index: int, verb_indices: list[int]) -> bool:
     """Return whether the word at `index` is a noun here, as "interview" is in "job interview go"."""
     token, following = tokens[index], _get_head(tokens, index + 1)
     if not token.has_tag("noun"):
@@ -85,10 +92,12 @@ def _is_compound_noun(tokens: Tokens, index: int, verb_indexes: list[int]) -> bo
         return following.has_tag("common_verb") and (
             token.has_tag("count_noun") or not following.has_tag("noun")
         )
-    if token.has_tag("count_noun", "owned_noun", "person", "time") and index + 1 in verb_indexes:
+    if token.has_tag("count_noun", "owned_noun", "person", "time") and index + 1 in verb_indices:
         return True
     return not following.has_tag("determiner", "object") and any(
-        _get_head(tokens, later).has_tag("common_verb") for later in verb_indexes if later > index
+        _get_head(tokens, verb_index).has_tag("common_verb")
+        for verb_index in verb_indices
+        if verb_index > index
     )
 
 
@@ -99,9 +108,9 @@ def _is_verbal_complement(tokens: Tokens, index: int) -> bool:
     )
 
 
-def _find_participle_index(tokens: Tokens, indexes: list[int]) -> int | None:
+def _find_participle_index(tokens: Tokens, indices: list[int]) -> int | None:
     """Return the index of a participle or a final preposition that is outside any relative clause."""
-    for index in indexes:
+    for index in indices:
         token = tokens[index]
         if token.word == "to" or token.has_tag("pronoun", "wh"):
             return None
@@ -113,12 +122,12 @@ def _find_participle_index(tokens: Tokens, indexes: list[int]) -> int | None:
     return None
 
 
-def _find_complement_index(tokens: Tokens, indexes: list[int]) -> int | None:
+def _find_complement_index(tokens: Tokens, indices: list[int]) -> int | None:
     """Return the start of what follows "be", preferring unambiguous words to ambiguous ones."""
-    strong_indexes = [index for index in indexes if _is_strong_complement(tokens, index)]
-    unambiguous_indexes = [index for index in strong_indexes if not _may_start_object(tokens, index)]
-    weak_indexes = [index for index in indexes if _is_weak_complement(tokens[index])]
-    return next(iter(unambiguous_indexes or strong_indexes or weak_indexes), None)
+    strong_indices = [index for index in indices if _is_strong_complement(tokens, index)]
+    unambiguous_indices = [index for index in strong_indices if not _may_start_object(tokens, index)]
+    weak_indices = [index for index in indices if _is_weak_complement(tokens[index])]
+    return next(iter(unambiguous_indices or strong_indices or weak_indices), None)
 
 
 def _is_strong_complement(tokens: Tokens, index: int) -> bool:
@@ -134,7 +143,7 @@ def _is_strong_complement(tokens: Tokens, index: int) -> bool:
 def _may_start_object(tokens: Tokens, index: int) -> bool:
     """Return whether `index` may start an object inside the subject, as in "who runs my choir"."""
     opener = get_token(tokens, index - 2)
-    follows_relative_verb = opener.word in _PERSONAL_PRONOUNS or opener.has_tag("wh")
+    follows_relative_verb = opener.word in PERSONAL_PRONOUNS or opener.has_tag("wh")
     follows_gerund = index == 1 and tokens[0].has_tag("gerund")
     return tokens[index].has_tag("determiner") and (follows_relative_verb or follows_gerund)
 

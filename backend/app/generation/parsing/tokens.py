@@ -8,6 +8,7 @@ from app.generation.parsing.grammar import Tag, Vocabulary
 from app.generation.parsing.lexicon import get_lexical_tags
 
 AUXILIARY_TAGS: tuple[Tag, ...] = ("be", "do", "have", "modal")
+PERSONAL_PRONOUNS = frozenset({"i", "we", "he", "she", "they"})
 
 _CACHE_SIZE = 10_000
 _PUNCTUATION = ".,;:?()[]“”‘…*"

@@ -49,7 +49,7 @@ def assess_question(content: GenerationContent, question: str) -> Assessment:
     scores = content.cue_scorer.calculate_scores(question)
     return Assessment(
         notice=_select_crisis_notice(content, scores) or _select_advisory_notice(content, scores),
-        is_distressed=_shows_distress(scores),
+        is_distressed=_reaches_distress_threshold(scores),
     )
 
 
@@ -69,6 +69,6 @@ def _select_advisory_notice(content: GenerationContent, scores: Mapping[Category
     return None
 
 
-def _shows_distress(scores: Mapping[Category, int]) -> bool:
+def _reaches_distress_threshold(scores: Mapping[Category, int]) -> bool:
     is_near_crisis = any(scores[risk.category] >= risk.distress_threshold for risk in _RISKS)
     return is_near_crisis or scores["distress"] >= _DEFAULT_THRESHOLD

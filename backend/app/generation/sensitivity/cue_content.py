@@ -5,7 +5,7 @@ from typing import Annotated, Literal, get_args
 from pydantic import BeforeValidator, Field
 
 from app.generation.results import AdvisoryKind
-from app.generation.schema import DataModel
+from app.generation.schema import DataModel, WordSet
 from app.generation.sensitivity.folding import remove_diacritics
 
 Category = Literal["self_harm", "abuse", "harm_to_others", "third_party", "distress", AdvisoryKind]
@@ -24,7 +24,7 @@ class WordData(DataModel):
     """Contents of words.yaml."""
 
     replacements: dict[str, str]
-    filler_words: Annotated[frozenset[str], BeforeValidator(str.split)]
+    filler_words: WordSet
     synonyms: dict[str, str]
     word_classes: dict[str, str]
 
