@@ -1,4 +1,5 @@
 # Fixed support messages. They never repeat the user's words.
+# The rules can choose the wrong audience, so every message also covers thoughts of self-harm.
 crisis:
   self: >-
     It sounds as if you may be going through something very painful. This deserves a person, not a
@@ -8,18 +9,19 @@ crisis:
   abuse: >-
     It sounds as if someone may be hurting, frightening or controlling you. That is not your fault, and
     it deserves a person, not a coin toss. If you are in danger, call your local emergency number now.
-    An abuse helpline can listen in confidence, even if you are unsure what to call this. You can find
-    one at findahelpline.com, from a device that only you use.
+    An abuse helpline can listen in confidence, even if you are unsure what to call this, and so can a
+    crisis line if you are thinking of hurting yourself. You can find both at findahelpline.com, from a
+    device that only you use.
   other_person: >-
     It sounds as if someone’s safety may be at stake, and a reading can’t judge that. If anyone might be
-    in danger, call your local emergency number now. Crisis lines also support people who are worried
-    about someone else or grieving for them. You can find one at findahelpline.com. You don’t have to
-    carry this alone.
+    in danger, call your local emergency number now. A crisis line is there for you, whether you are
+    worried about someone else, grieving for them or thinking of hurting yourself. You can find one at
+    findahelpline.com. You don’t have to carry this alone.
   harm_to_others: >-
-    It sounds as if you may be near your limit, and someone could get hurt. This needs a person, not a
-    coin toss. Step away if you can, leaving any child somewhere safe first. If anyone might be in
-    danger, call your local emergency number now. A crisis line can talk it through with you, and you
-    can find one at findahelpline.com.
+    It sounds as if you may be near your limit, and you or someone else could get hurt. This needs a
+    person, not a coin toss. Step away if you can, leaving any child somewhere safe first. If anyone
+    might be in danger, call your local emergency number now. A crisis line can talk it through
+    with you, and you can find one at findahelpline.com.
 
 matter_openings:
   - You are asking about {matter}.

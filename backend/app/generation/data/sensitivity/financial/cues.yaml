@@ -12,7 +12,8 @@ concepts:
       financial, financially, on finance, lend/borrow/owe ~ money/cash/#/thousand/grand,
       pay/afford/on/make the/my/our? rent/bills, can i/we afford, all/of my money,
       money problems/worries/troubles/situation, ¶ money ¶, gambling, gambled, casino, lottery, lotto, betting,
-      a/to/i bet on/it/everything/#, poker, slots, roulette, win it? back what/losses, win back my money/losses,
+      a/to/i bet on/it/my/our/everything/#,
+      poker, slots, roulette, win it? back what/losses, win back my money/losses,
       house/property prices, interest rate, lump sum
 idioms: >-
   emotionally/too/so/more/less invested, invest ~ time/energy/effort/emotionally, debt of gratitude,
