@@ -94,3 +94,12 @@ test('leads from a support message to the helplines', async () => {
 
   expect(screen).toHavePathname('/help');
 });
+
+test('links to the helplines beneath ordinary rewrites', async () => {
+  await renderCoach();
+  await pressText('Rephrase');
+
+  await pressText('If you need help now');
+
+  expect(screen).toHavePathname('/help');
+});

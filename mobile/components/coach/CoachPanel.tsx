@@ -9,6 +9,7 @@ import { spacing, useIsStackedLayout } from '@/theme';
 import { AvailabilityHint } from './AvailabilityHint';
 import { CareMessage } from './CareMessage';
 import { GenerationError } from './GenerationError';
+import { HelpLink } from './HelpLink';
 import { QuestionList } from './QuestionList';
 import { TextPlaceholder } from './TextPlaceholder';
 
@@ -67,6 +68,7 @@ export function CoachPanel({ question, topic, onSelect }: CoachPanelProps): Reac
       )}
       {coach.data?.notice && <CareMessage notice={coach.data.notice} />}
       {questions.length > 0 && <QuestionList questions={questions} icon="insert" onSelect={onSelect} />}
+      {questions.length > 0 && coach.data?.notice?.kind !== 'crisis' && <HelpLink />}
     </Section>
   );
 }

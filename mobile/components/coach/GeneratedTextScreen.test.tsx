@@ -128,3 +128,22 @@ test('asks before a follow-up replaces a typed question', async () => {
     expect.objectContaining({ title: 'Replace your unfinished question?' }),
   );
 });
+
+test.each(['Custom interpretation', 'Follow-up questions'])('links to the helplines from %s', async (linkText) => {
+  await renderReading();
+  await pressText(linkText);
+
+  await pressText('If you need help now');
+
+  expect(screen).toHavePathname('/help');
+});
+
+test('offers the helplines once when a support message appears above a stored text', async () => {
+  const { server } = await renderReading({ interpretations: [buildInterpretation()] });
+  server.setResponse(() => Response.json({ text: CRISIS_NOTICE.message, notice: CRISIS_NOTICE }));
+  await pressText('Custom interpretation');
+
+  await pressText('Regenerate');
+
+  expect(screen.getAllByText('If you need help now')).toHaveLength(1);
+});

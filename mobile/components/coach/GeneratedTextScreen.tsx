@@ -8,6 +8,7 @@ import { useGenerationAvailability, useTextGeneration } from '@/state/generation
 import { AvailabilityHint } from './AvailabilityHint';
 import { CareMessage } from './CareMessage';
 import { GenerationError } from './GenerationError';
+import { HelpLink } from './HelpLink';
 import { TextPlaceholder } from './TextPlaceholder';
 
 interface GeneratedTextScreenProps {
@@ -70,6 +71,7 @@ export function GeneratedTextScreen({
       {text === undefined && (needsText || isPending || (isSuccess && !isCrisis)) && (
         <TextPlaceholder paragraphCount={3} />
       )}
+      {text !== undefined && !isCrisis && <HelpLink />}
     </ScrollScreen>
   );
 }

@@ -34,7 +34,7 @@ export function DiaryContent(): ReactElement {
           />
         }
       />
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         <Button label="New reading" icon="add" onPress={() => router.navigate('/new')} />
       </ScreenFooter>
     </>

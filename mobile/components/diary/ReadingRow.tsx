@@ -35,12 +35,14 @@ export function ReadingRow({ reading, children }: ReadingRowProps): ReactElement
       <DecorativeFigure lines={reading.lines} width={44} />
       <View style={[styles.text, !isStacked && styles.flexible]}>
         <View style={styles.details}>
-          <ThemedText variant="detail" color="secondaryText" style={isStacked ? styles.stackedDate : styles.date}>
+          <ThemedText variant="detail" color="secondaryText">
             {formatRelativeDate(reading, now)}
           </ThemedText>
-          {reading.status === 'draft' && <Marker label="Draft" />}
-          {reading.hasNotes && <Marker label="Note" icon="note" />}
-          {reading.hasOutcome && <Marker label="Outcome" icon="check" />}
+          <View style={styles.markers}>
+            {reading.status === 'draft' && <Marker label="Draft" />}
+            {reading.hasNotes && <Marker label="Note" icon="note" />}
+            {reading.hasOutcome && <Marker label="Outcome" icon="check" />}
+          </View>
         </View>
         <ThemedText variant="excerpt" numberOfLines={isStacked ? 4 : 2}>
           {reading.question}
@@ -59,8 +61,7 @@ const styles = StyleSheet.create({
   stackedRow: { flexDirection: 'column', gap: spacing.sm },
   text: { gap: spacing.xs },
   flexible: { flex: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  date: { flexGrow: 1 },
-  stackedDate: { width: '100%' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  markers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
   marker: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

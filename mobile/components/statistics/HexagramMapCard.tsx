@@ -67,7 +67,7 @@ export function HexagramMapCard({ statistics }: { statistics: Statistics }): Rea
       </View>
       <Legend>
         <LegendItem label="Not yet">
-          <View style={[styles.swatch, styles.emptyTile]} />
+          <View style={[styles.swatch, styles.emptyTile, styles.emptySwatch]} />
         </LegendItem>
         <LegendItem label="Less to more">
           {tints.map((tint) => (
@@ -95,4 +95,5 @@ const useStyles = createThemedStyles((colors) => ({
   emptyTile: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.divider },
   peakTile: { backgroundColor: colors.accent },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: 3 },
+  emptySwatch: { borderColor: colors.outline },
 }));

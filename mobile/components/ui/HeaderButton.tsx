@@ -44,9 +44,7 @@ function HeaderIcon({ icon, label }: HeaderIconProps): ReactElement {
       {Platform.OS === 'android' ? (
         <View style={[styles.pill, { minWidth }]}>
           {!isNarrow && <Icon name={icon} size={PILL_ICON_SIZE} />}
-          <ThemedText variant="option" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {label}
-          </ThemedText>
+          <ThemedText variant="navigationButton">{label}</ThemedText>
         </View>
       ) : (
         <Icon name={icon} />

@@ -12,8 +12,11 @@ interface QueryFallbackProps {
 /** The loading or error state of a screen whose journal query has no data. */
 export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
   const colors = useColors();
-  if (!query.isError)
-    return <ActivityIndicator aria-label="Loading" color={colors.secondaryText} style={styles.spinner} />;
+  if (!query.isError) {
+    return (
+      <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.secondaryText} style={styles.spinner} />
+    );
+  }
   return (
     <EmptyState
       illustration={<StatusIcon name="alert" />}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '@/theme';
 import { HeaderScrollContext } from './headerScroll';
@@ -37,11 +37,21 @@ export function Screen({ largeTitle, children, ...headerProps }: ScreenProps): R
   );
 }
 
+interface ScreenFooterProps {
+  /** Marks the edge that the content scrolls behind. */
+  hasDivider: boolean;
+  children: ReactNode;
+}
+
 /** Holds a screen's main action above the home indicator. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+export function ScreenFooter({ hasDivider, children }: ScreenFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, hasDivider && styles.dividedFooter, { paddingBottom: insets.bottom + spacing.md }]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -51,6 +61,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.background,
     backgroundColor: colors.background,
   },
+  dividedFooter: { borderTopColor: colors.divider },
 }));

@@ -69,5 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
   scrolledBar: { borderBottomColor: colors.divider },
   side: { flexDirection: 'row' },
   actions: { justifyContent: 'flex-end', gap: Platform.OS === 'android' ? spacing.sm : 0 },
-  title: { flex: 1 },
+  title: { flex: 1, marginHorizontal: spacing.xs },
 }));

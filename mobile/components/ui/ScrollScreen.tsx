@@ -21,11 +21,15 @@ function ScrollContent({ footer, scrollRef, children }: ScrollContentProps): Rea
   const insets = useSafeAreaInsets();
   const handleScroll = useHeaderScrollHandler();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         ref={scrollRef}
         onScroll={handleScroll}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
@@ -38,7 +42,7 @@ function ScrollContent({ footer, scrollRef, children }: ScrollContentProps): Rea
           offset={{ opened: insets.bottom }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          <ScreenFooter>{footer}</ScreenFooter>
+          <ScreenFooter hasDivider={contentHeight - spacing.lg > viewportHeight}>{footer}</ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useIsStackedLayout } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useIsNarrowLayout } from '@/theme';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 import { ThemedTextInput } from './ThemedTextInput';
@@ -14,14 +14,14 @@ interface SearchFieldProps {
 
 export function SearchField({ label, placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
   const styles = useStyles();
-  const isStacked = useIsStackedLayout();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.field}>
       <Icon name="search" size={20} color="secondaryText" />
       <ThemedTextInput
         role="searchbox"
         label={label}
-        placeholder={isStacked ? 'Search' : placeholder}
+        placeholder={isNarrow ? 'Search' : placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

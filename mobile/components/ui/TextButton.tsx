@@ -23,11 +23,14 @@ export function TextButton({
   return (
     <Touchable style={[styles.button, style]} {...touchableProps}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <ThemedText variant="option" color={color}>
+      <ThemedText variant="option" color={color} style={styles.label}>
         {label}
       </ThemedText>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+});
