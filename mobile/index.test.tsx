@@ -1,4 +1,5 @@
 // Starts the production entry as a release build does. Only native modules and Metro's route list are replaced.
+import '@/test/androidNativeModules';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry, AppState } from 'react-native';
 import { askQuestion, tossLines } from '@/test/casting';

@@ -1,3 +1,4 @@
+import '@/test/androidNativeModules';
 import { MenuView } from '@expo/ui/community/menu';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
