@@ -21,7 +21,9 @@ export interface ReadingUpdate {
 
 /** Merges `reading` with the stored record, which sync may have changed meanwhile, and returns the stored result. */
 export async function saveReading(session: Session, reading: Reading): Promise<ReadingRecord> {
-  const storedRecord = (await findRecords(session, [reading.id])).get(reading.id);
+  const { id } = reading;
+  // `findRecords` also finds a tombstone, but is too slow for every keystroke.
+  const storedRecord = (await findReading(session, id)) ?? (await findRecords(session, [id])).get(id);
   if (!storedRecord) {
     await writeRecords(session, [reading]);
     return reading;

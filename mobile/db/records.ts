@@ -5,6 +5,7 @@ import { isLiveReading, isTombstone, type Reading, type ReadingRecord, type Tomb
 import { normalizeSearchText } from '@/domain/text';
 import { isInList, replaceRows } from './bulkSql';
 import type { Session } from './database';
+import { memoizeQuery } from './preparedQueries';
 import { account, readings, tombstones, type SyncState } from './schema';
 
 const { syncState, rejectionReason, searchText, ...contentColumns } = getTableColumns(readings);
@@ -23,18 +24,28 @@ export const tombstoneSelection = {
 /** True for the tombstones of the account that was last signed in. */
 export const isOwnTombstone = eq(tombstones.userId, sql`(select user_id from ${account})`);
 
+const getLastUserQuery = memoizeQuery((session) => session.select({ userId: account.userId }).from(account).prepare());
+
+const getReadingQuery = memoizeQuery((session) =>
+  session
+    .select(readingSelection)
+    .from(readings)
+    .where(eq(readings.id, sql.placeholder('readingId')))
+    .prepare(),
+);
+
 export function getIds(records: ReadingRecord[]): string[] {
   return records.map((record) => record.id);
 }
 
 /** Returns the id of the account that was last signed in, or null if the device never had one. */
 async function findLastUserId(session: Session): Promise<string | null> {
-  const row = await session.select({ userId: account.userId }).from(account).get();
+  const row = await getLastUserQuery(session).get();
   return row?.userId ?? null;
 }
 
 export async function findReading(session: Session, readingId: string): Promise<Reading | null> {
-  return (await session.select(readingSelection).from(readings).where(eq(readings.id, readingId)).get()) ?? null;
+  return (await getReadingQuery(session).get({ readingId })) ?? null;
 }
 
 /** Returns the stored reading or tombstone of each id that has one. */

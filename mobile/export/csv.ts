@@ -8,7 +8,8 @@ import type { ProgressListener } from '@/domain/chunks';
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 
 function formatRows(rows: unknown[][]): string {
-  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PREFIX })}\r\n`;
+  // Joining copies the text into one string. Concatenating would keep every cell alive until the export ends.
+  return [Papa.unparse(rows, { escapeFormulae: FORMULA_PREFIX }), '\r\n'].join('');
 }
 
 /** Returns every reading as CSV, oldest first. Excel needs the byte order mark to read it as UTF-8. */
