@@ -40,6 +40,18 @@ export function useTextGeneration(reading: Reading, kind: Interpretation['kind']
   const sendRequest = useAuthenticatedRequest();
   const update = useUpdateReading();
 
+  async function attachText(text: string): Promise<void> {
+    const interpretations = replaceInterpretation(reading, {
+      id: randomSource.createUuid(),
+      readingId: reading.id,
+      kind,
+      text,
+      lines: reading.lines,
+      createdAt: clock.getNow().toISOString(),
+    });
+    await update.mutateAsync({ reading, changes: { interpretations } });
+  }
+
   return useMutation({
     async mutationFn() {
       const { text, notice } =
@@ -47,17 +59,7 @@ export function useTextGeneration(reading: Reading, kind: Interpretation['kind']
           ? await requestInterpretation(sendRequest, reading, findInterpretation(reading, kind)?.text)
           : await requestFollowups(sendRequest, reading);
       // A support message is not an interpretation, so it is shown and not stored.
-      if (notice?.kind === 'crisis') return notice;
-
-      const interpretations = replaceInterpretation(reading, {
-        id: randomSource.createUuid(),
-        readingId: reading.id,
-        kind,
-        text,
-        lines: reading.lines,
-        createdAt: clock.getNow().toISOString(),
-      });
-      await update.mutateAsync({ reading, changes: { interpretations } });
+      if (notice?.kind !== 'crisis') await attachText(text);
       return notice;
     },
   });
