@@ -54,7 +54,7 @@ export function useIsSignedIn(): boolean {
   return useAuthState().status === 'signedIn';
 }
 
-/** Returns a function that calls the API as the signed-in user. A 401 signs the app out. */
+/** Returns a function that calls the API as the signed-in user. A refused token signs the app out. */
 export function useAuthenticatedRequest(): RequestSender {
   return useAccountSession().authenticator.sendRequest;
 }

@@ -45,6 +45,15 @@ test('deletes the token after a 401', async () => {
   expect(await services.tokenStore.readToken()).toBeNull();
 });
 
+test("keeps the token after a proxy's HTML 401 page", async () => {
+  const { server, authenticator } = await createSignedInAuthenticator();
+  server.setInterceptor(() => new Response('<h1>Authorization Required</h1>', { status: 401 }));
+
+  await expect(sendPull(authenticator)).rejects.toMatchObject({ status: 401 });
+
+  expect(authenticator.getState().status).toBe('signedIn');
+});
+
 test('still reports an expired sign-in after a restart', async () => {
   const { server, services, authenticator } = await createSignedInAuthenticator();
   server.revokeAllTokens();

@@ -21,7 +21,7 @@ export interface Authenticator extends ReadonlyStore<AuthState> {
   restoreToken(): Promise<void>;
   storeToken(token: string): Promise<void>;
   discardToken(): Promise<void>;
-  /** Adds the current token, if any. A 401 for that token changes the status to `expired`. */
+  /** Adds the current token, if any. If the server refuses that token, the status becomes `expired`. */
   sendRequest: RequestSender;
 }
 
@@ -57,8 +57,9 @@ export function createAuthenticator({ api, tokenStore, preferenceStorage }: Auth
       try {
         return await api.sendRequest(call, { ...options, token });
       } catch (error) {
-        const isUnauthorized = error instanceof ApiError && error.status === 401;
-        if (isUnauthorized && token === getState().token) await clearToken('expired');
+        // A proxy can also answer 401, but not with this code.
+        const isTokenRefused = error instanceof ApiError && error.code === 'invalid_token';
+        if (isTokenRefused && token === getState().token) await clearToken('expired');
         throw error;
       }
     },
