@@ -1,6 +1,8 @@
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 // The `u` flag is avoided: Babel rewrites it into a pattern that also consumes the preceding character.
 const PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
+// On Hermes, `toLocaleString` builds a native formatter on every call.
+const INTEGER_FORMAT = new Intl.NumberFormat('en-GB');
 
 export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
@@ -37,5 +39,5 @@ export function joinWithAnd(items: (string | number)[]): string {
 
 /** Examples: "1 reading", "1,200 readings". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count.toLocaleString('en-GB')} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${INTEGER_FORMAT.format(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
