@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Passage } from '@/components/text/Passage';
 import { ListGroup, ListRow, ScrollScreen, Section } from '@/components/ui';
@@ -27,6 +28,9 @@ export function AboutTextScreen(): ReactElement {
         label="The explanations"
         text="The smaller text under a passage is not part of the classic. It offers one way to see the image in ordinary life, and predicts nothing."
       />
+      <ListGroup>
+        <ListRow title="Read the 64 hexagrams" onPress={() => router.dismissTo('/hexagrams')} />
+      </ListGroup>
       <Section
         title="Phrases that recur"
         footnote="Set in Source Serif 4 and a subset of LXGW WenKai, both under the SIL Open Font License."

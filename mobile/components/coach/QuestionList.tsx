@@ -29,5 +29,5 @@ export function QuestionList({ questions, icon, onSelect }: QuestionListProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  question: { flex: 1 },
+  question: { flex: 1, minWidth: 0 },
 });
