@@ -1,8 +1,12 @@
-"""The PostgreSQL engine and the errors that its use can raise."""
+"""The PostgreSQL engine, its sessions, and the errors that their use can raise."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 import asyncpg
 from sqlalchemy import exc
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -33,6 +37,22 @@ def create_database_engine(
         pool_pre_ping=True,
         hide_parameters=True,
     )
+
+
+class SessionPool:
+    """Opens at most `size` sessions at once, in arrival order.
+
+    SQLAlchemy's own pool lets a new request overtake waiting ones, which starves them under load.
+    """
+
+    def __init__(self, engine: AsyncEngine, size: int) -> None:
+        self._engine = engine
+        self._semaphore = asyncio.Semaphore(size)
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[AsyncSession]:
+        async with self._semaphore, AsyncSession(self._engine, expire_on_commit=False) as db:
+            yield db
 
 
 def describe_database_error(error: Exception) -> str:

@@ -23,7 +23,7 @@ AppResources = Annotated[Resources, Depends(get_resources)]
 
 
 async def open_database_session(resources: AppResources) -> AsyncIterator[AsyncSession]:
-    async with resources.session_factory() as db:
+    async with resources.session_pool.open_session() as db:
         yield db
 
 

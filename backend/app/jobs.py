@@ -7,9 +7,9 @@ from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import ColumnElement, delete, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.database import DATABASE_ERRORS, describe_database_error
+from app.database import DATABASE_ERRORS, SessionPool, describe_database_error
 from app.models import AccessToken, Base, DailyQuota, RateLimitCounter, SignInCode
 
 logger = logging.getLogger(__name__)
@@ -17,23 +17,24 @@ logger = logging.getLogger(__name__)
 CLEANUP_INTERVAL_MINUTES = 10
 
 
-async def delete_expired_rows(session_factory: async_sessionmaker[AsyncSession]) -> None:
+async def delete_expired_rows(session_pool: SessionPool) -> None:
     now = datetime.now(UTC)
     try:
-        async with session_factory.begin() as db:
+        async with session_pool.open_session() as db:
             await _delete_unlocked_rows(db, AccessToken, AccessToken.expires_at <= now)
             await _delete_unlocked_rows(db, DailyQuota, DailyQuota.day < now.date())
             await _delete_unlocked_rows(db, SignInCode, SignInCode.expires_at <= now)
             await _delete_unlocked_rows(db, RateLimitCounter, RateLimitCounter.expires_at <= now)
+            await db.commit()
     except DATABASE_ERRORS as error:
         logger.warning("Cleanup failed: %s", describe_database_error(error))
 
 
 @contextmanager
-def run_scheduler(session_factory: async_sessionmaker[AsyncSession]) -> Iterator[AsyncIOScheduler]:
+def run_scheduler(session_pool: SessionPool) -> Iterator[AsyncIOScheduler]:
     scheduler = AsyncIOScheduler(timezone=UTC)
     scheduler.add_job(
-        delete_expired_rows, "interval", args=[session_factory], minutes=CLEANUP_INTERVAL_MINUTES, jitter=60
+        delete_expired_rows, "interval", args=[session_pool], minutes=CLEANUP_INTERVAL_MINUTES, jitter=60
     )
     scheduler.start()
     try:

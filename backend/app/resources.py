@@ -4,9 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
-
-from app.database import create_database_engine
+from app.database import SessionPool, create_database_engine
 from app.generation import GenerationContent, load_content
 from app.jobs import run_scheduler
 from app.security.signer import Signer
@@ -20,7 +18,7 @@ class Resources:
     settings: Settings
     mailer: Mailer
     signer: Signer
-    session_factory: async_sessionmaker[AsyncSession]
+    session_pool: SessionPool
     change_listener: ChangeListener
     generation_content: GenerationContent
 
@@ -32,12 +30,10 @@ async def open_resources(settings: Settings, mailer: Mailer) -> AsyncIterator[Re
     generation_content = load_content()
     database_url = settings.database_url.get_secret_value()
     engine = create_database_engine(database_url, settings.database_pool_size, settings.query_timeout_seconds)
-    session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    session_pool = SessionPool(engine, settings.database_pool_size)
     try:
         async with run_change_listener(database_url) as change_listener:
-            with run_scheduler(session_factory):
-                yield Resources(
-                    settings, mailer, signer, session_factory, change_listener, generation_content
-                )
+            with run_scheduler(session_pool):
+                yield Resources(settings, mailer, signer, session_pool, change_listener, generation_content)
     finally:
         await engine.dispose()

@@ -103,8 +103,9 @@ async def anonymous_client(create_client):
 
 async def authorize_client(client, resources, email):
     """Give `client` a token without the slower exchange of a code, and return it."""
-    async with resources.session_factory.begin() as db:
+    async with resources.session_pool.open_session() as db:
         token = issue_token(db, resources.signer, await upsert_user(db, email))
+        await db.commit()
     client.headers["Authorization"] = f"Bearer {token}"
     return client
 

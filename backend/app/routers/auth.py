@@ -18,12 +18,10 @@ router = APIRouter(prefix="/auth", tags=["auth"])
         errors.CodeRequestLimitError, errors.MailUnavailableError, max_body_bytes=MAX_JSON_BODY_BYTES
     ),
 )
-async def request_code(
-    body: CodeRequest, request: Request, db: DatabaseSession, resources: AppResources
-) -> None:
+async def request_code(body: CodeRequest, request: Request, resources: AppResources) -> None:
     """Email a six-digit code. The response does not reveal whether the address has an account."""
     client_address = request.client.host if request.client else "unknown"
-    await sign_in_service.send_code(db, resources, body.email, client_address)
+    await sign_in_service.send_code(resources, body.email, client_address)
 
 
 @router.post(

@@ -26,7 +26,7 @@ HOUR = timedelta(hours=1)
 DAY = timedelta(days=1)
 
 
-async def send_code(db: AsyncSession, resources: Resources, email: str, client_address: str) -> None:
+async def send_code(resources: Resources, email: str, client_address: str) -> None:
     """Mail a new code to `email`. If the mail fails, the previous code stays valid."""
     settings = resources.settings
     client_limit = RateLimit(
@@ -35,22 +35,25 @@ async def send_code(db: AsyncSession, resources: Resources, email: str, client_a
     email_limit = RateLimit(
         "email_codes", email, settings.hourly_codes_per_email, HOUR, CodeRequestLimitError
     )
-    await record_event(db, client_limit)
-    await record_event(db, email_limit)
-    # Committing releases the connection, so that a slow SMTP server cannot exhaust the pool.
-    await db.commit()
+    # No session is open while the mail is sent, so that a slow SMTP server cannot exhaust the pool.
+    async with resources.session_pool.open_session() as db:
+        await record_event(db, client_limit)
+        await record_event(db, email_limit)
+        await db.commit()
 
     code = f"{secrets.randbelow(1_000_000):06d}"
     try:
         await resources.mailer.send_sign_in_code(email, code)
     except MailUnavailableError:
         # Retries during an outage must not lock the address out. `client_limit` still bounds them.
-        await refund_event(db, email_limit)
-        await db.commit()
+        async with resources.session_pool.open_session() as db:
+            await refund_event(db, email_limit)
+            await db.commit()
         raise
 
-    await _replace_code(db, email, resources.signer.hash_code(email, code))
-    await db.commit()
+    async with resources.session_pool.open_session() as db:
+        await _replace_code(db, email, resources.signer.hash_code(email, code))
+        await db.commit()
 
 
 async def verify_code(db: AsyncSession, signer: Signer, email: str, code: str) -> VerifyResponse:
