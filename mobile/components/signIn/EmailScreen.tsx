@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, FieldError, Introduction, ScrollScreen, Section, TextField } from '@/components/ui';
 import { isPlausibleEmail, normalizeEmail } from '@/domain/signIn';
 import { useRequestCode } from '@/state/account';
+import { useIsStackedLayout } from '@/theme';
 import { describeSignInError, INVALID_EMAIL } from './signInErrors';
 
 function openCodeScreen(email: string): void {
@@ -10,6 +11,7 @@ function openCodeScreen(email: string): void {
 }
 
 export function EmailScreen(): ReactElement {
+  const isStacked = useIsStackedLayout();
   const codeRequest = useRequestCode();
   const [text, setText] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
@@ -46,7 +48,7 @@ export function EmailScreen(): ReactElement {
       <Section title="Email">
         <TextField
           label="Email"
-          placeholder="you@example.com"
+          placeholder={isStacked ? undefined : 'you@example.com'}
           value={text}
           onChangeText={changeText}
           onSubmitEditing={sendCode}
