@@ -4,7 +4,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry, AppState } from 'react-native';
 import { askQuestion, tossLines } from '@/test/casting';
 import { installNativeSqlite } from '@/test/nativeSqlite';
-import { advanceTime, pressButton } from '@/test/renderApp';
+import { pressControl } from '@/test/pressControl';
+import { advanceTime } from '@/test/renderApp';
 import { createSqlJsExecutor } from '@/test/sqlJsExecutor';
 import { durations } from '@/theme';
 
@@ -41,7 +42,7 @@ test('the production entry starts, casts a reading, and stores it with its notes
   const { executeSql } = await startProductionEntry();
   expect(screen.getByText('No readings yet')).toBeOnTheScreen();
 
-  await pressButton('New reading');
+  await pressControl('New reading');
   await askQuestion('What now?');
   await tossLines(6);
   await advanceTime(durations.completedCastDelay);

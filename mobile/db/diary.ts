@@ -1,5 +1,5 @@
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
-import type { ReadingSummary, Topic } from '@/domain/reading';
+import type { Topic } from '@/domain/reading';
 import type { ReadingPreview } from '@/domain/readingPreview';
 import type { CastPattern } from '@/domain/searchSyntax';
 import type { Session } from './database';
@@ -10,7 +10,7 @@ import { hasHexagram, matchesCastPattern, matchesSearchQuery } from './searchCon
 export const DIARY_PAGE_SIZE = 30;
 
 /** The last row of the previous page. */
-export type DiaryCursor = Pick<ReadingSummary, 'createdAt' | 'id'>;
+export type DiaryCursor = Pick<ReadingPreview, 'createdAt' | 'id'>;
 
 /** A reading must match every field that is set. */
 export interface DiaryFilter {

@@ -41,3 +41,8 @@ export function isSameLocalMonth(first: ReadingTime, second: ReadingTime): boole
 export function formatMonth(time: ReadingTime): string {
   return format(toLocalDate(time), 'MMMM yyyy');
 }
+
+/** Returns the calendar day of `date`, as yyyy-MM-dd. */
+export function formatIsoDay(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}

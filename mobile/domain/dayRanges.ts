@@ -1,8 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-
-/** A phone lays out the whole PDF in memory, which limits its length. */
-export const MAX_PDF_READING_COUNT = 500;
+import { MAX_PDF_READING_COUNT } from './limits';
 
 /** An inclusive range of calendar days, as yyyy-MM-dd. */
 export interface DayRange {
@@ -57,9 +55,4 @@ export function getPdfRangeError({ firstDay, lastDay, readingCount }: CountedRan
 export function formatDayRange({ firstDay, lastDay }: DayRange, dayPattern = 'd MMM yyyy'): string {
   const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay];
   return days.map((day) => format(parseISO(day), dayPattern)).join(' – ');
-}
-
-/** Returns the calendar day of `date`, as yyyy-MM-dd. */
-export function formatIsoDay(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
 }

@@ -9,6 +9,8 @@ export const MAX_STORED_TEXT_LENGTH = 1_000_000;
 export const MAX_INTERPRETATION_LENGTH = 20_000;
 
 export const MAX_BACKUP_MEBIBYTES = 128;
+/** A phone lays out the whole PDF in memory, which limits its length. */
+export const MAX_PDF_READING_COUNT = 500;
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2999;

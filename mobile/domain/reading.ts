@@ -65,15 +65,6 @@ export interface Tombstone {
 
 export type ReadingRecord = Reading | Tombstone;
 
-/** The fields that a list row shows. */
-export interface ReadingSummary extends Pick<
-  Reading,
-  'id' | 'question' | 'createdAt' | 'utcOffsetMinutes' | 'lines' | 'status'
-> {
-  hasNotes: boolean;
-  hasOutcome: boolean;
-}
-
 /** Whether the user entered the lines, as opposed to the app casting them. */
 export function isManualMethod(method: Method): boolean {
   return method !== 'app_coins' && method !== 'app_yarrow';

@@ -1,7 +1,12 @@
-import type { ReadingSummary } from './reading';
+import type { Reading } from './reading';
 
-/** The fields of a list row that also shows how the reading unfolded. */
-export interface ReadingPreview extends ReadingSummary {
+/** The fields that a list row shows. */
+export interface ReadingPreview extends Pick<
+  Reading,
+  'id' | 'question' | 'createdAt' | 'utcOffsetMinutes' | 'lines' | 'status'
+> {
+  hasNotes: boolean;
+  hasOutcome: boolean;
   outcomeExcerpt: string;
 }
 

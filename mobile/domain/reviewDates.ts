@@ -2,7 +2,7 @@ import { add } from 'date-fns/add';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
-import { formatIsoDay } from './dayRanges';
+import { formatIsoDay } from './dates';
 
 const PRESET_INTERVALS = [
   { label: 'In a week', duration: { weeks: 1 } },

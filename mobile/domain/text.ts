@@ -37,7 +37,11 @@ export function joinWithAnd(items: (string | number)[]): string {
   return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
+export function formatInteger(value: number): string {
+  return INTEGER_FORMAT.format(Math.round(value));
+}
+
 /** Examples: "1 reading", "1,200 readings". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${INTEGER_FORMAT.format(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${formatInteger(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }

@@ -1,6 +1,6 @@
 import { compareAsc } from 'date-fns/compareAsc';
-import { toLocalDate } from '@/domain/dates';
-import { formatDayRange, formatIsoDay } from '@/domain/dayRanges';
+import { formatIsoDay, toLocalDate } from '@/domain/dates';
+import { formatDayRange } from '@/domain/dayRanges';
 import { BRAND_LINES } from '@/domain/figureGeometry';
 import { renderFigureSvg } from '@/domain/figureSvg';
 import type { Reading } from '@/domain/reading';

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { downloadBackup, requestCode } from '@/api/account';
-import { formatIsoDay } from '@/domain/dayRanges';
+import { formatIsoDay } from '@/domain/dates';
 import { deleteAccount, signIn, signOut, type SignInRequest, type SignOutMode } from '@/sync/accountActions';
 import { clearCachedJournal } from './dataDeletion';
 import { invalidateJournal } from './journal';

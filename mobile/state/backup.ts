@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { compareBackup, importBackup, type BackupComparison } from '@/db/backupImport';
 import type { ImportMode } from '@/domain/backupMerge';
-import { formatIsoDay } from '@/domain/dayRanges';
+import { formatIsoDay } from '@/domain/dates';
 import { buildBackup } from '@/export/backup';
 import { parseBackup, type Backup } from '@/export/backupParser';
 import { InvalidBackupError } from '@/export/backupProblems';

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { DIARY_PAGE_SIZE, listDiaryPage, type DiaryCursor, type DiaryFilter } from '@/db/diary';
 import { listDueReadings, type DueReadingPage } from '@/db/dueReadings';
-import { formatIsoDay } from '@/domain/dayRanges';
+import { formatIsoDay } from '@/domain/dates';
 import type { ReadingPreview } from '@/domain/readingPreview';
 import { useNow } from './appState';
 import { JOURNAL_KEY } from './journal';

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 import { activateAccount } from '@/db/account';
@@ -17,12 +17,6 @@ export async function advanceTime(milliseconds = 0) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
   // Each render can start a query, whose result arrives on the next timer.
   for (let round = 0; round < 6; round += 1) await act(() => jest.advanceTimersByTimeAsync(1));
-}
-
-/** Presses a button and waits for the work that it starts. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 export async function setAppState(state: AppStateStatus) {

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as diaryQueries from '@/db/diary';
 import * as figureGeometry from '@/domain/figureGeometry';
 import { createFakeServer } from '@/test/fakeServer';
+import { pressControl } from '@/test/pressControl';
 import { buildReading, listStoredReadings } from '@/test/readings';
-import { advanceTime, pressButton, renderApp, setAppState } from '@/test/renderApp';
+import { advanceTime, renderApp, setAppState } from '@/test/renderApp';
 
 test('says before sign-in that the server can read synced text', async () => {
   await renderApp('/account');
@@ -29,7 +30,7 @@ test('syncs on Sync now', async () => {
   const { clock } = await renderApp('/account', { isSignedIn: true });
   jest.spyOn(clock, 'getNow').mockReturnValue(new Date('2027-01-09T15:30:00.000Z'));
 
-  await pressButton('Sync now');
+  await pressControl('Sync now');
 
   expect(screen.getByText('Today, 10:30')).toBeOnTheScreen();
 });
@@ -38,7 +39,7 @@ test('shows in the sidebar how long ago the last sync was', async () => {
   const { clock } = await renderApp('/', { isSignedIn: true });
   jest.spyOn(clock, 'getNow').mockReturnValue(new Date('2027-01-09T15:02:30.000Z'));
 
-  await pressButton('Menu');
+  await pressControl('Menu');
 
   expect(screen.getByText('Synced 2 minutes ago')).toBeOnTheScreen();
 });
@@ -102,7 +103,7 @@ test('lists a rejected reading with the reason, and opens it', async () => {
     readings: [buildReading({ id: 'first', createdAt: '1899-01-01T00:00:00.000Z' })],
   });
 
-  await pressButton(/year must be between 1900 and 2999/);
+  await pressControl(/year must be between 1900 and 2999/);
 
   expect(screen).toHavePathname('/reading/first');
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeDialogs } from '@/test/fakeServices';
+import { pressControl } from '@/test/pressControl';
 import { buildReading, listStoredReadings } from '@/test/readings';
-import { pressButton, renderApp } from '@/test/renderApp';
+import { renderApp } from '@/test/renderApp';
 
 function renderDeleteAccount(options?: Parameters<typeof renderApp>[1]) {
   return renderApp('/delete-account', { isSignedIn: true, readings: [buildReading({ id: 'first' })], ...options });
@@ -10,7 +11,7 @@ function renderDeleteAccount(options?: Parameters<typeof renderApp>[1]) {
 test('shares the cloud copy as a backup file', async () => {
   const { files } = await renderDeleteAccount();
 
-  await pressButton('Download cloud copy');
+  await pressControl('Download cloud copy');
 
   expect(files.sharedFiles).toEqual([
     { name: 'sixfold-cloud-copy-2027-01-09.json', text: expect.stringContaining('"id":"first"') },
@@ -20,7 +21,7 @@ test('shares the cloud copy as a backup file', async () => {
 test('erases the readings on the server and keeps those on the device', async () => {
   const { server, database } = await renderDeleteAccount();
 
-  await pressButton('Delete account');
+  await pressControl('Delete account');
 
   expect(screen.getByText('Account deleted')).toBeOnTheScreen();
   expect(server.getAccount().listRecords()).toEqual([]);
@@ -30,7 +31,7 @@ test('erases the readings on the server and keeps those on the device', async ()
 test('deletes nothing without confirmation', async () => {
   const { server } = await renderDeleteAccount({ dialogs: createFakeDialogs({ isConfirmed: false }) });
 
-  await pressButton('Delete account');
+  await pressControl('Delete account');
 
   expect(server.getAccount().listRecords()).toHaveLength(1);
 });
@@ -42,7 +43,7 @@ test.each([
   const { server } = await renderDeleteAccount();
   server.setInterceptor(() => new Response('<h1>Hotel Wi-Fi</h1>'));
 
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });

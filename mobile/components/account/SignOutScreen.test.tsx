@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '@/test/fakeServer';
 import { createFakeDialogs } from '@/test/fakeServices';
+import { pressControl } from '@/test/pressControl';
 import { buildReading, listStoredReadings, storeRecords } from '@/test/readings';
-import { advanceTime, pressButton, renderApp } from '@/test/renderApp';
+import { advanceTime, renderApp } from '@/test/renderApp';
 
 async function openSignOut(options?: Parameters<typeof renderApp>[1]) {
   const app = await renderApp('/account', { isSignedIn: true, readings: [buildReading({ id: 'first' })], ...options });
-  await pressButton('Sign out');
+  await pressControl('Sign out');
   return app;
 }
 
 test('signs out and keeps the journal', async () => {
   const { database } = await openSignOut();
 
-  await pressButton('Keep journal');
+  await pressControl('Keep journal');
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(await listStoredReadings(database)).toHaveLength(1);
@@ -23,7 +24,7 @@ test('revokes the token', async () => {
   const { server, tokenStore } = await openSignOut();
   const token = await tokenStore.readToken();
 
-  await pressButton('Keep journal');
+  await pressControl('Keep journal');
 
   expect(server.requests.at(-1)).toMatchObject({ route: 'POST /auth/signout', token });
 });
@@ -32,7 +33,7 @@ test('syncs before it clears the journal', async () => {
   const { server, database } = await openSignOut();
   await storeRecords(database, [buildReading({ id: 'second' })]);
 
-  await pressButton('Clear journal');
+  await pressControl('Clear journal');
 
   expect(await listStoredReadings(database)).toEqual([]);
   expect(server.getAccount().listRecords()).toMatchObject([{ deletedAt: null }, { id: 'second', deletedAt: null }]);
@@ -43,9 +44,9 @@ test('does not clear if Keep is chosen while the last sync runs', async () => {
   server.setInterceptor((_request, forwardRequest) =>
     new Promise((resolve) => setTimeout(resolve, 5000)).then(forwardRequest),
   );
-  await pressButton('Clear journal');
+  await pressControl('Clear journal');
 
-  await pressButton('Keep journal');
+  await pressControl('Keep journal');
   await advanceTime(20_000);
 
   expect(await listStoredReadings(database)).toHaveLength(1);
@@ -55,7 +56,7 @@ test('does not clear if the last sync finds the account gone', async () => {
   const { server, database } = await openSignOut();
   server.setInterceptor(() => createErrorResponse(401, 'invalid_token'));
 
-  await pressButton('Clear journal');
+  await pressControl('Clear journal');
 
   expect(screen.getByText('Your sign-in has expired')).toBeOnTheScreen();
   expect(await listStoredReadings(database)).toHaveLength(1);
@@ -64,11 +65,11 @@ test('does not clear if the last sync finds the account gone', async () => {
 test('says that clearing failed, and clears at the next attempt', async () => {
   const { database } = await openSignOut();
   database.setStorageFull(true);
-  await pressButton('Clear journal');
+  await pressControl('Clear journal');
   expect(screen.getByText('Couldn’t clear the journal. Try again.')).toBeOnTheScreen();
 
   database.setStorageFull(false);
-  await pressButton('Clear journal');
+  await pressControl('Clear journal');
 
   expect(await listStoredReadings(database)).toEqual([]);
 });
@@ -76,7 +77,7 @@ test('says that clearing failed, and clears at the next attempt', async () => {
 describe('with a change that cannot sync', () => {
   async function attemptClear({ isConfirmed = true } = {}) {
     const app = await openSignOut({ isOnline: false, dialogs: createFakeDialogs({ isConfirmed }) });
-    await pressButton('Clear journal');
+    await pressControl('Clear journal');
     return app;
   }
 
@@ -90,7 +91,7 @@ describe('with a change that cannot sync', () => {
   test('exports a backup', async () => {
     const { files } = await attemptClear();
 
-    await pressButton('Export a backup');
+    await pressControl('Export a backup');
 
     expect(JSON.parse(files.sharedFiles[0].text).readings).toMatchObject([{ id: 'first' }]);
   });
@@ -101,7 +102,7 @@ describe('with a change that cannot sync', () => {
   ])('Clear anyway with the confirmation %p leaves %p readings', async (isConfirmed, expectedCount) => {
     const { database } = await attemptClear({ isConfirmed });
 
-    await pressButton('Clear anyway');
+    await pressControl('Clear anyway');
 
     expect(await listStoredReadings(database)).toHaveLength(expectedCount);
   });

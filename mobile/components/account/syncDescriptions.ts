@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { IconName } from '@/components/ui';
 import type { SyncSummary } from '@/db/syncStates';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatInteger } from '@/domain/text';
 import type { SyncStatus } from '@/state/sync';
 import type { SyncProgress } from '@/sync/syncContext';
 import type { SyncFailure } from '@/sync/syncEngine';
@@ -23,7 +23,7 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
 function describeProgress(progress: SyncProgress | null): string {
   if (progress === null) return 'Checking for changes.';
   if (progress.direction === 'pull') return `Received ${formatCount(progress.recordCount, 'change')}.`;
-  return `Sent ${progress.recordCount.toLocaleString('en-GB')} of ${formatCount(progress.totalCount, 'change')}.`;
+  return `Sent ${formatInteger(progress.recordCount)} of ${formatCount(progress.totalCount, 'change')}.`;
 }
 
 function describePendingChanges(pendingCount: number): string {

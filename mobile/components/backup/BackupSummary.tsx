@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Introduction, ListGroup, ListRow, Section } from '@/components/ui';
 import { formatFullDate, toReadingTime } from '@/domain/dates';
-import { formatCount } from '@/domain/text';
+import { formatCount, formatInteger } from '@/domain/text';
 import type { BackupComparison, PickedBackup } from '@/state/backup';
 
 const COUNT_TITLES: [keyof BackupComparison, string][] = [
@@ -25,7 +25,7 @@ export function BackupSummary({ backup, comparison }: BackupSummaryProps): React
       <Section title="Compared with your journal">
         <ListGroup>
           {COUNT_TITLES.map(([countName, title]) => (
-            <ListRow key={countName} title={title} value={comparison[countName].toLocaleString('en-GB')} />
+            <ListRow key={countName} title={title} value={formatInteger(comparison[countName])} />
           ))}
         </ListGroup>
       </Section>

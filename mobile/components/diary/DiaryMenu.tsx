@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { HeaderMenu } from '@/components/ui';
-import { MAX_PDF_READING_COUNT } from '@/domain/dayRanges';
+import { MAX_PDF_READING_COUNT } from '@/domain/limits';
 import { useReadingCountQuery } from '@/state/readings';
 
 export function DiaryMenu(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider, ThemedText, useHeaderScrollHandler } from '@/components/ui';
-import type { ReadingSummary } from '@/domain/reading';
+import type { ReadingPreview } from '@/domain/readingPreview';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 interface GroupedReadingListProps<Item> {
@@ -17,7 +17,7 @@ interface GroupedReadingListProps<Item> {
 }
 
 /** Draws each group as one card. A row is a slice of that card, so that a long group is virtualized row by row. */
-export function GroupedReadingList<Item extends ReadingSummary>({
+export function GroupedReadingList<Item extends ReadingPreview>({
   readings,
   isSameGroup,
   formatGroupTitle,

@@ -5,7 +5,7 @@ import { openReading } from '@/components/shell/navigation';
 import { Icon, ThemedText, Touchable, type IconName } from '@/components/ui';
 import { formatRelativeDate } from '@/domain/dates';
 import { formatCastSummary } from '@/domain/hexagramLabels';
-import type { ReadingSummary } from '@/domain/reading';
+import type { ReadingPreview } from '@/domain/readingPreview';
 import { useNow } from '@/state/appState';
 import { spacing, useIsStackedLayout } from '@/theme';
 
@@ -21,7 +21,7 @@ function Marker({ label, icon }: { label: string; icon?: IconName }): ReactEleme
 }
 
 interface ReadingRowProps {
-  reading: ReadingSummary;
+  reading: ReadingPreview;
   /** Further text beneath the hexagram names. */
   children?: ReactNode;
 }

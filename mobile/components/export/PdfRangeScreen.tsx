@@ -13,17 +13,16 @@ import {
   ScrollScreen,
   Section,
 } from '@/components/ui';
+import { formatIsoDay } from '@/domain/dates';
 import {
   countReadingsInRange,
   formatDayRange,
-  formatIsoDay,
   getPdfRangeError,
-  MAX_PDF_READING_COUNT,
   splitIntoPdfRanges,
   type DayCount,
   type DayRange,
 } from '@/domain/dayRanges';
-import { MIN_READING_DATE } from '@/domain/limits';
+import { MAX_PDF_READING_COUNT, MIN_READING_DATE } from '@/domain/limits';
 import { formatCount } from '@/domain/text';
 import { useDayCountsQuery } from '@/state/exports';
 import { useServices } from '@/state/services';

@@ -1,8 +1,9 @@
 import { createFakeDeviceLock } from '@/test/fakeDeviceLock';
 import { createFakeFiles } from '@/test/fakeFiles';
 import { createFakePreferenceStorage } from '@/test/fakeServices';
+import { pressControl } from '@/test/pressControl';
 import { buildReading } from '@/test/readings';
-import { advanceTime, pressButton, renderApp, setAppState } from '@/test/renderApp';
+import { advanceTime, renderApp, setAppState } from '@/test/renderApp';
 
 const WRITE_DURATION_MS = 5000;
 
@@ -49,7 +50,7 @@ test('opens the share sheet after unlocking', async () => {
   await setAppState('active');
   deviceLock.authenticateOwner.mockResolvedValueOnce(true);
 
-  await pressButton('Unlock');
+  await pressControl('Unlock');
 
   expect(files.shareFile).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import type { ReactElement } from 'react';
 import { ListGroup, ListRow, RadioRow } from '@/components/ui';
-import { formatIsoDay } from '@/domain/dayRanges';
+import { formatIsoDay } from '@/domain/dates';
 import { formatReviewDate, listReviewPresets } from '@/domain/reviewDates';
 
 interface ReviewDateOptionsProps {

@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, FieldError, ListGroup, ListRow, ScrollScreen, Section } from '@/components/ui';
-import { formatIsoDay } from '@/domain/dayRanges';
+import { formatIsoDay } from '@/domain/dates';
 import type { Reading } from '@/domain/reading';
 import { useNow } from '@/state/appState';
 import { useUpdateReading } from '@/state/readings';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { fakeControls } from '@/test/fakeControls';
+import { pressControl } from '@/test/pressControl';
 import { buildReading } from '@/test/readings';
-import { pressButton, renderApp } from '@/test/renderApp';
+import { renderApp } from '@/test/renderApp';
 
 /** Renders the Diary with a menu that throws. Resolves to the function that makes the menu render again. */
 async function renderFailingDiary() {
@@ -23,7 +24,7 @@ test('shows the recovery screen after a rendering error', async () => {
 test('keeps the recovery screen when the error recurs', async () => {
   await renderFailingDiary();
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
 });
@@ -32,7 +33,7 @@ test('opens the journal on retry once the error has stopped', async () => {
   const stopFailing = await renderFailingDiary();
   stopFailing();
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('What now?')).toBeOnTheScreen();
 });
@@ -44,7 +45,7 @@ test('returns to the Diary when a linked screen always fails', async () => {
   }
   await renderApp('/manual', { controls: { ...fakeControls, DateTimeInput } });
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('No readings yet')).toBeOnTheScreen();
 });

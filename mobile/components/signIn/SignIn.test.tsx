@@ -1,21 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, createFakeServer, TEST_EMAIL } from '@/test/fakeServer';
 import { createFakeDialogs } from '@/test/fakeServices';
+import { pressControl } from '@/test/pressControl';
 import { buildReading } from '@/test/readings';
-import { advanceTime, pressButton, renderApp } from '@/test/renderApp';
+import { advanceTime, renderApp } from '@/test/renderApp';
 import { createSyncedDevice } from '@/test/testDevice';
 
 const WRONG_CODE = '000000';
 
 async function openEmailScreen(options?: Parameters<typeof renderApp>[1]) {
   const app = await renderApp('/account', options);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   return app;
 }
 
 async function submitEmail(email = TEST_EMAIL) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
-  await pressButton('Send code');
+  await pressControl('Send code');
 }
 
 async function openCodeScreen(options?: Parameters<typeof renderApp>[1]) {
@@ -66,7 +67,7 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 
   server.setInterceptor(null);
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen).toHavePathname('/sign-in/code');
 });
@@ -101,7 +102,7 @@ test('empties the field and says so when a new code is sent', async () => {
   await openCodeScreen();
   await enterCode(WRONG_CODE);
 
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
 
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
   expect(screen.getByText(/^We sent a new code/)).toBeOnTheScreen();
@@ -111,7 +112,7 @@ test('says when another code can be sent', async () => {
   const { server } = await openCodeScreen();
   server.setInterceptor(() => createErrorResponse(429, 'code_request_limit', { 'Retry-After': '700' }));
 
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
 
   expect(screen.getByText('Too many codes in one hour. Try again in 12 minutes.')).toBeOnTheScreen();
 });
@@ -122,7 +123,7 @@ test('sends the same code on Try again after the connection dropped', async () =
   await enterCode(server.getLatestCode());
 
   await setOnline(true);
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText(TEST_EMAIL)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { findPeaks, getMaxCount, type ColumnDataPoint } from '@/domain/statistics/chartData';
-import { describePoints, formatInteger } from '@/domain/statistics/summaries';
+import { describePoints } from '@/domain/statistics/summaries';
+import { formatInteger } from '@/domain/text';
 import { spacing, textStyles, useIsStackedLayout } from '@/theme';
 import { MAX_COLUMN_HEIGHT, VerticalBar } from './Bars';
 import { ChartText } from './ChartText';

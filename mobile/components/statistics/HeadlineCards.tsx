@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, ThemedText } from '@/components/ui';
 import type { Statistics } from '@/domain/statistics';
 import { formatEpochDay, fromEpochDay } from '@/domain/statistics/epochDays';
-import { formatInteger } from '@/domain/statistics/summaries';
+import { formatInteger } from '@/domain/text';
 import { spacing, useIsStackedLayout } from '@/theme';
 
 interface HeadlineText {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findPeaks, getMaxCount, type DataPoint } from '@/domain/statistics/chartData';
-import { describePoints, formatInteger } from '@/domain/statistics/summaries';
+import { describePoints } from '@/domain/statistics/summaries';
+import { formatInteger } from '@/domain/text';
 import { spacing } from '@/theme';
 import { HorizontalBar } from './Bars';
 import { ChartText } from './ChartText';

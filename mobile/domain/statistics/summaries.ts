@@ -1,5 +1,5 @@
 import { HEXAGRAMS } from '@/content/hexagrams';
-import { formatCount, joinWithAnd } from '../text';
+import { formatCount, formatInteger, joinWithAnd } from '../text';
 import {
   calculateExpectedDistinctCount,
   calculateExpectedHexagramCount,
@@ -10,10 +10,6 @@ import {
 import { findPeaks, type DataPoint } from './chartData';
 import { formatEpochDay } from './epochDays';
 import type { CalendarMonth, Period } from './periods';
-
-export function formatInteger(value: number): string {
-  return Math.round(value).toLocaleString('en-GB');
-}
 
 /** Rounds to a whole percentage, but gives 0% and 100% only when they are exact. */
 export function formatShare(share: number): string {
