@@ -12,6 +12,7 @@ export interface CoinToss {
 
 /** Maps the three low bits of a uniformly random byte to three coins. */
 export function tossCoins(randomByte: number): CoinToss {
-  const coins = [0b001, 0b010, 0b100].map((bitMask) => ((randomByte & bitMask) === 0 ? TAILS : HEADS));
+  const bits = [0, 1, 2].map((bitIndex) => (randomByte >> bitIndex) & 1);
+  const coins = bits.map((bit) => (bit === 1 ? HEADS : TAILS));
   return { coins, lineValue: (coins[0] + coins[1] + coins[2]) as LineValue };
 }
