@@ -20,3 +20,9 @@ jest.mock('react-native-reanimated/mock', () => {
     useSharedValue: (value) => useState(reanimated.useSharedValue(value))[0],
   };
 });
+
+// react-native-drawer-layout triggers this deprecation warning on import, once in every screen test file.
+const printWarning = console.warn;
+console.warn = (...messages) => {
+  if (!String(messages[0]).startsWith('InteractionManager has been deprecated')) printWarning(...messages);
+};

@@ -3,9 +3,9 @@ import { createDatabase, type Database } from '@/db/database';
 import type { SqlExecutor } from '@/db/sqlExecutor';
 
 /** Opens a real SQLite database in memory. */
-export async function createSqlJsExecutor(): Promise<SqlExecutor> {
+export async function createSqlJsExecutor(): Promise<SqlExecutor & { close(): void }> {
   const connection = new (await initSqlJs()).Database();
-  return async (sql, parameters = []) => {
+  const executeSql: SqlExecutor = async (sql, parameters = []) => {
     const statement = connection.prepare(sql, parameters);
     try {
       const rows = [];
@@ -15,10 +15,12 @@ export async function createSqlJsExecutor(): Promise<SqlExecutor> {
       statement.free();
     }
   };
+  return Object.assign(executeSql, { close: () => connection.close() });
 }
 
 export interface TestDatabase extends Database {
   executeSql: SqlExecutor;
+  close(): void;
   /** While set, every transaction fails to commit. */
   setStorageFull(isFull: boolean): void;
 }
@@ -35,6 +37,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   return {
     ...database,
     executeSql,
+    close: executeSql.close,
     setStorageFull(isFull) {
       isStorageFull = isFull;
     },
