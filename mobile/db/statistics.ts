@@ -10,6 +10,11 @@ function aggregateColumn<Value>(expression: SQLWrapper): SQL<Value[]> {
   return sql`json_group_array(${expression})`.mapWith((json: string): Value[] => JSON.parse(json));
 }
 
+/** Like `aggregateColumn`, for a column that holds JSON text. Joining the text spares SQLite from parsing it. */
+function aggregateJsonColumn<Value>(column: SQLWrapper): SQL<Value[]> {
+  return sql`format('[%s]', group_concat(${column}))`.mapWith((json: string): Value[] => JSON.parse(json));
+}
+
 /** Calculates every statistic from one scan of the saved readings. `currentDay` is an epoch day. */
 export async function loadStatistics(session: Session, currentDay: number): Promise<Statistics> {
   const [columns] = await session
@@ -18,7 +23,7 @@ export async function loadStatistics(session: Session, currentDay: number): Prom
         sql`unixepoch(${readings.createdAt}) + 60 * ${readings.utcOffsetMinutes}`,
       ),
       primaryNumbers: aggregateColumn<number>(readings.primaryNumber),
-      changingPositions: aggregateColumn<number[]>(sql`json(${readings.changingPositions})`),
+      changingPositions: aggregateJsonColumn<number[]>(readings.changingPositions),
       topics: aggregateColumn<Topic | null>(readings.topic),
       outcomeCount: sql<number>`count(*) filter (where ${hasText(readings.outcome)})`,
     })
