@@ -6,7 +6,7 @@ type MutationState<Result, Variables> = Pick<
   'data' | 'variables' | 'isPending' | 'isError'
 >;
 
-/** A mutation that ignores calls while it runs, so that a double tap opens one system prompt. */
+/** A mutation that ignores calls while it runs, so that a double tap acts once. */
 export function useExclusiveMutation<Result, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ): MutationState<Result, Variables> & { mutate(variables: Variables): void } {

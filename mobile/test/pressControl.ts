@@ -6,3 +6,8 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
+
+export async function pressText(text: string) {
+  fireEvent.press(screen.getByText(text));
+  await advanceTime();
+}

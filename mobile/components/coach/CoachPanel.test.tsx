@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeGenerationServer, CRISIS_NOTICE } from '@/test/fakeGeneration';
 import { createErrorResponse } from '@/test/fakeServer';
+import { pressText } from '@/test/pressControl';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 async function renderCoach({ question = 'Should I move?', ...options } = {}) {
@@ -8,11 +9,6 @@ async function renderCoach({ question = 'Should I move?', ...options } = {}) {
   fireEvent.changeText(screen.getByLabelText('Question'), question);
   await advanceTime();
   return app;
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
 }
 
 test.each([

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { saveFormDraft } from '@/db/formDrafts';
 import { createFakeGenerationServer, CRISIS_NOTICE } from '@/test/fakeGeneration';
 import { createErrorResponse } from '@/test/fakeServer';
+import { pressText } from '@/test/pressControl';
 import { buildReading, listStoredReadings, parseLines } from '@/test/readings';
 import { advanceTime, renderApp } from '@/test/renderApp';
 import { createTestDatabase } from '@/test/sqlJsExecutor';
@@ -23,11 +24,6 @@ function buildInterpretation(overrides = {}) {
 function renderReading({ interpretations = [], ...options } = {}) {
   const readings = [buildReading({ id: 'first', lines: '779878', interpretations })];
   return renderApp('/reading/first', { readings, server: createFakeGenerationServer(), isSignedIn: true, ...options });
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
 }
 
 test('attaches a new interpretation to the reading', async () => {

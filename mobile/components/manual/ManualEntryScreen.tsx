@@ -8,6 +8,7 @@ import { isValidQuestion } from '@/domain/limits';
 import { areLinesComplete, EMPTY_LINES, type PartialLines } from '@/domain/lines';
 import type { Reading } from '@/domain/reading';
 import { useNow } from '@/state/appState';
+import { useExclusiveMutation } from '@/state/exclusiveMutation';
 import { useFormDraft, type FormDefinition } from '@/state/formDrafts';
 import { useCreateReading } from '@/state/readings';
 import { CastInput } from './CastInput';
@@ -29,8 +30,7 @@ export function ManualEntryScreen(): ReactElement {
   const now = useNow();
   const { fields, updateFields } = useFormDraft(MANUAL_ENTRY_FORM);
   const [savedReadings, setSavedReadings] = useState<Reading[]>([]);
-  const creation = useCreateReading();
-  const isSavingRef = useRef(false);
+  const { mutateAsync: createReading } = useCreateReading();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const { lines, chosenTime, ...values } = fields;
@@ -40,23 +40,21 @@ export function ManualEntryScreen(): ReactElement {
   const isComplete = areLinesComplete(lines) && isValidQuestion(values.question);
   const canSave = isComplete && date <= now;
 
-  function saveEntry(onSaved: (reading: Reading) => void): void {
-    if (!canSave || isSavingRef.current) return;
-    isSavingRef.current = true;
-    Keyboard.dismiss();
-    creation.mutate(
-      { ...values, lines, ...toReadingTime(date), status: 'saved', parentReadingId: null },
-      {
-        onSuccess(reading) {
-          updateFields({ ...MANUAL_ENTRY_FORM.emptyFields, method: values.method });
-          onSaved(reading);
-        },
-        onSettled() {
-          isSavingRef.current = false;
-        },
-      },
-    );
-  }
+  const { mutate: saveEntry, isError: hasSaveFailed } = useExclusiveMutation(
+    async (onSaved: (reading: Reading) => void) => {
+      if (!canSave) return;
+      Keyboard.dismiss();
+      const reading = await createReading({
+        ...values,
+        lines,
+        ...toReadingTime(date),
+        status: 'saved',
+        parentReadingId: null,
+      });
+      updateFields({ ...MANUAL_ENTRY_FORM.emptyFields, method: values.method });
+      onSaved(reading);
+    },
+  );
 
   function startNextEntry(reading: Reading): void {
     setSavedReadings([...savedReadings, reading]);
@@ -71,7 +69,7 @@ export function ManualEntryScreen(): ReactElement {
       footer={
         <>
           {!isComplete && <Hint>Needs six lines and a question.</Hint>}
-          {creation.isError && (
+          {hasSaveFailed && (
             <FieldError message="Couldn’t save this reading. Check that your phone has free storage." />
           )}
           <Button
